@@ -1,0 +1,25 @@
+import { defaultSerializeQueryArgs } from '@reduxjs/toolkit/query/react'
+
+import { useGetSavedResponseQuery } from '#app/store/saved-responses.js'
+
+/**
+ * Subscribes to a query of the active server. Until the server answers, and when it cannot be
+ * reached, `data` is the response that the phone saved last.
+ *
+ * `isLoading` is true while there is neither `data` nor `error`. `error` can accompany `data`.
+ * @param {object} endpoint An RTK Query endpoint from `store/`.
+ * @param {object} [args]
+ * @param {{ skip?: boolean, pollingInterval?: number }} [options] Options of `useQuery`.
+ */
+export function useServerQuery (endpoint, args, options) {
+  const { currentData, error, isFetching, refetch } = endpoint.useQuery(args, options)
+  const cacheKey = defaultSerializeQueryArgs({ endpointName: endpoint.name, queryArgs: args })
+  const savedResponse = useGetSavedResponseQuery(cacheKey, {
+    skip: options?.skip || currentData !== undefined
+  })
+
+  const isDeleted = error?.code === 'not_found'
+  const data = isDeleted ? undefined : currentData ?? savedResponse.currentData ?? undefined
+  const isLoading = data === undefined && (!error || savedResponse.isFetching)
+  return { data, error: isLoading ? undefined : error, isLoading, isFetching, refetch }
+}

@@ -1,0 +1,41 @@
+import { combineSlices, configureStore, createListenerMiddleware } from '@reduxjs/toolkit'
+
+import { deleteExpiredResponses } from '#app/storage/saved-responses.js'
+import { readSettings } from '#app/storage/settings.js'
+import { listenForRecorderChanges } from './active-recordings.js'
+import { listenForConnectionChanges } from './connection-listeners.js'
+import { connectionSlice } from './connection.js'
+import { listenForChangedResponses } from './saved-responses.js'
+import { serverApi } from './server-api.js'
+import { settingsSlice } from './settings.js'
+import { toastSlice } from './toast.js'
+
+/** Resolves with a store that holds the saved settings. Rejects when they cannot be read. */
+export async function createStore (deviceAdapters) {
+  const settings = await readSettings(deviceAdapters.keyValueStorage)
+  const extra = { deviceAdapters, clientsById: new Map() }
+
+  const listeners = createListenerMiddleware({ extra })
+  listenForConnectionChanges(listeners.startListening)
+  listenForChangedResponses(listeners.startListening)
+  listenForRecorderChanges(listeners.startListening)
+
+  for (const { id } of settings.servers) {
+    deleteExpiredResponses(deviceAdapters.keyValueStorage, id)
+      .catch((error) => console.warn(`Failed to delete expired responses of server ${id}`, error))
+  }
+
+  return configureStore({
+    reducer: combineSlices(connectionSlice, serverApi, settingsSlice, toastSlice),
+    preloadedState: { settings },
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: extra },
+        // These development checks walk the whole cache, guide included, on every action.
+        immutableCheck: false,
+        serializableCheck: false
+      })
+        .prepend(listeners.middleware)
+        .concat(serverApi.middleware)
+  })
+}
