@@ -1,0 +1,39 @@
+/** Stands in for Android notifications and records each one in `shown`. */
+export function createNotifications () {
+  const pressListeners = new Set()
+
+  const notifications = {
+    shown: [],
+    isPermissionGranted: true,
+    /** The answer to the permission prompt while `isPermissionGranted` is false. */
+    grantsOnRequest: false,
+    permissionRequestCount: 0,
+    settingsOpenCount: 0,
+
+    hasPermission: async () => notifications.isPermissionGranted,
+
+    async requestPermission () {
+      notifications.permissionRequestCount += 1
+      notifications.isPermissionGranted ||= notifications.grantsOnRequest
+      return notifications.isPermissionGranted
+    },
+
+    async openSettings () {
+      notifications.settingsOpenCount += 1
+    },
+
+    async showNotification (notification) {
+      notifications.shown.push(notification)
+    },
+
+    subscribeToPresses (listener) {
+      pressListeners.add(listener)
+      return () => { pressListeners.delete(listener) }
+    },
+
+    pressNotification ({ path }) {
+      for (const listener of pressListeners) listener(path)
+    }
+  }
+  return notifications
+}

@@ -1,0 +1,41 @@
+const TEST_TIMEOUT_MS = 60_000
+
+// These packages ship only ES modules, or resolve to them under the react-native condition.
+const ES_MODULE_PACKAGES = [
+  '@?react-native', '@notifee', '@reduxjs', '@shopify/flash-list', 'color', 'immer', 'p-limit',
+  'react-redux', 'react-router-native', 'yocto-queue'
+]
+
+const sharedConfig = {
+  modulePathIgnorePatterns: ['<rootDir>/(android|build|server)/'],
+  transformIgnorePatterns: [`node_modules/(?!(${ES_MODULE_PACKAGES.join('|')}))`]
+}
+
+export default {
+  testTimeout: TEST_TIMEOUT_MS,
+  projects: [
+    {
+      ...sharedConfig,
+      displayName: 'node',
+      testMatch: ['<rootDir>/test/{unit,integration}/**/*.test.js']
+    },
+    {
+      ...sharedConfig,
+      displayName: 'react-native',
+      testMatch: ['<rootDir>/test/{pages,native}/**/*.test.{js,jsx}'],
+      preset: '@react-native/jest-preset',
+      haste: { defaultPlatform: 'android', platforms: ['android', 'native'] },
+      resolver: 'react-native-reanimated/jest/resolver',
+      transform: {
+        '\\.(ttf|otf)$': '@react-native/jest-preset/jest/assetFileTransformer.js',
+        '\\.(jsx|mjs)$': 'babel-jest'
+      },
+      setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/setup.js']
+    },
+    {
+      ...sharedConfig,
+      displayName: 'kodi',
+      testMatch: ['<rootDir>/test/kodi/**/*.test.js']
+    }
+  ]
+}
