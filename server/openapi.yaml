@@ -607,7 +607,12 @@ components:
           items: { type: integer, minimum: 0, maximum: 6 }
         windowStart: { $ref: '#/components/schemas/WindowTime' }
         windowEnd: { $ref: '#/components/schemas/WindowTime' }
-        timeZone: { type: string, maxLength: 64, description: IANA zone of `days` and the window. Defaults to the server's zone. }
+        timeZone:
+          type: string
+          maxLength: 64
+          description: >-
+            IANA zone of `days` and the window. Defaults to the server's zone. A third-party server
+            in another zone than the device reports only its offset, as in `UTC+01:00`.
         preMin: { type: integer, minimum: 0, maximum: 60, default: 2 }
         postMin: { type: integer, minimum: 0, maximum: 60, default: 5 }
         keepPolicy: { type: string, enum: [all, lastN, days], default: all }
