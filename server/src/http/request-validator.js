@@ -1,0 +1,13 @@
+import path from 'node:path'
+
+import OpenApiValidator from 'express-openapi-validator'
+
+/** Validates requests against openapi.yaml, coerces query values and fills in defaults. */
+export function createRequestValidator () {
+  return OpenApiValidator.middleware({
+    apiSpec: path.join(import.meta.dirname, '../../openapi.yaml'),
+    validateRequests: { allErrors: true },
+    validateSecurity: false,
+    fileUploader: false
+  })
+}
