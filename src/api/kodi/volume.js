@@ -1,0 +1,26 @@
+import { callMethod } from './rpc.js'
+
+export const MAXIMUM_VOLUME = 100
+
+/** @typedef {import('./client.js').KodiSession} KodiSession */
+
+/**
+ * Adds `offset` to the volume. A positive `offset` also unmutes.
+ * @param {KodiSession} session
+ * @param {number} offset An integer.
+ */
+export async function changeVolume (session, offset) {
+  const status = await session.readStatus()
+  const params = { volume: Math.max(Math.min(status.volume + offset, MAXIMUM_VOLUME), 0) }
+  const volume = await callMethod(session.connection, { method: 'Application.SetVolume', params })
+  return status.isMuted && offset > 0 ? setMuted(session, false) : { ...status, volume }
+}
+
+/**
+ * @param {KodiSession} session
+ * @param {boolean} isMuted
+ */
+export async function setMuted ({ connection, readStatus }, isMuted) {
+  await callMethod(connection, { method: 'Application.SetMute', params: { mute: isMuted } })
+  return readStatus()
+}
