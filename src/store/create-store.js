@@ -3,12 +3,22 @@ import { combineSlices, configureStore, createListenerMiddleware } from '@reduxj
 import { deleteExpiredResponses } from '#app/storage/saved-responses.js'
 import { readSettings } from '#app/storage/settings.js'
 import { listenForRecorderChanges } from './active-recordings.js'
+import { listenForAlertChanges } from './alert-listeners.js'
+import { alertsSlice } from './alerts.js'
 import { listenForConnectionChanges } from './connection-listeners.js'
 import { connectionSlice } from './connection.js'
 import { listenForChangedResponses } from './saved-responses.js'
 import { serverApi } from './server-api.js'
 import { settingsSlice } from './settings.js'
 import { toastSlice } from './toast.js'
+
+const reducer = combineSlices(
+  alertsSlice,
+  connectionSlice,
+  serverApi,
+  settingsSlice,
+  toastSlice
+)
 
 /** Resolves with a store that holds the saved settings. Rejects when they cannot be read. */
 export async function createStore (deviceAdapters) {
@@ -19,6 +29,7 @@ export async function createStore (deviceAdapters) {
   listenForConnectionChanges(listeners.startListening)
   listenForChangedResponses(listeners.startListening)
   listenForRecorderChanges(listeners.startListening)
+  listenForAlertChanges(listeners.startListening)
 
   for (const { id } of settings.servers) {
     deleteExpiredResponses(deviceAdapters.keyValueStorage, id)
@@ -26,7 +37,7 @@ export async function createStore (deviceAdapters) {
   }
 
   return configureStore({
-    reducer: combineSlices(connectionSlice, serverApi, settingsSlice, toastSlice),
+    reducer,
     preloadedState: { settings },
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({

@@ -45,7 +45,12 @@ const schedulesApi = serverApi.injectEndpoints({
 })
 
 export const {
-  listSchedules, getSchedule, previewSchedule, listUpcomingRecordings
+  listSchedules,
+  getSchedule,
+  previewSchedule,
+  listUpcomingRecordings,
+  createSchedule,
+  updateSchedule
 } = schedulesApi.endpoints
 export const {
   useCreateScheduleMutation,
