@@ -11,8 +11,11 @@ const SETTINGS_KEY = 'settings'
  * }} ServerConfig
  * @typedef {{
  *   id: string, name: string, host: string, port: number, username: string,
- *   apiVersion: string | null, isDefault: boolean
- * }} MediaCenterHost
+ *   apiVersion: string | null, isDefault: boolean, lastCast?: LastCast
+ * }} MediaCenterHost `apiVersion` is Kodi's application version, such as `20.1`.
+ * @typedef {{
+ *   file: string, title: string, subtitle?: string, serverId: string, recordingId?: string
+ * }} LastCast
  * @typedef {{ id: string, serverId: string, uncPrefix: string, replaceWith: string }} ShareMapping
  */
 export const DEFAULT_SETTINGS = {

@@ -7,6 +7,8 @@ import { listenForAlertChanges } from './alert-listeners.js'
 import { alertsSlice } from './alerts.js'
 import { listenForConnectionChanges } from './connection-listeners.js'
 import { connectionSlice } from './connection.js'
+import { listenForKodiProgress } from './kodi-progress.js'
+import { kodiSlice } from './kodi.js'
 import { listenForChangedResponses } from './saved-responses.js'
 import { serverApi } from './server-api.js'
 import { settingsSlice } from './settings.js'
@@ -15,6 +17,7 @@ import { toastSlice } from './toast.js'
 const reducer = combineSlices(
   alertsSlice,
   connectionSlice,
+  kodiSlice,
   serverApi,
   settingsSlice,
   toastSlice
@@ -30,6 +33,7 @@ export async function createStore (deviceAdapters) {
   listenForChangedResponses(listeners.startListening)
   listenForRecorderChanges(listeners.startListening)
   listenForAlertChanges(listeners.startListening)
+  listenForKodiProgress(listeners.startListening)
 
   for (const { id } of settings.servers) {
     deleteExpiredResponses(deviceAdapters.keyValueStorage, id)
