@@ -1,0 +1,64 @@
+import { createSelector } from '@reduxjs/toolkit'
+
+import { selectPlayingRecording } from './kodi-now-playing.js'
+import { pollingStopped } from './kodi-polling.js'
+import { selectKodiPlayer } from './kodi.js'
+import { saveRecordingProgress } from './playback.js'
+
+const PLAYING_SAVE_DISTANCE_SEC = 30
+const FINAL_SAVE_DISTANCE_SEC = 1
+// The last poll of a file that plays to its end is at most this far from the end.
+const COMPLETION_MARGIN_SEC = 3
+
+const selectPlayback = createSelector(
+  [selectPlayingRecording, selectKodiPlayer],
+  (recording, player) => recording && { recording, player }
+)
+
+/**
+ * Saves Kodi's position in a recording each time that it has moved 30 s, and at once when playback
+ * pauses, stops or ends, or when the app stops polling.
+ */
+export function listenForKodiProgress (startListening) {
+  let lastReport = null
+
+  function reportProgress ({ recording, player }, minimumDistanceSec) {
+    return async (dispatch) => {
+      const { positionSec, durationSec } = player
+      const isFirstReport = lastReport?.recordingId !== recording.id
+      const distanceSec = isFirstReport ? Infinity : Math.abs(positionSec - lastReport.positionSec)
+      if (distanceSec < minimumDistanceSec) return
+
+      lastReport = { recordingId: recording.id, positionSec }
+      // The TV may have stayed paused while the recording was watched further on the phone.
+      if (isFirstReport && !isAheadOfSavedProgress(recording, positionSec)) return
+
+      const isCompleted = durationSec > 0 && durationSec - positionSec <= COMPLETION_MARGIN_SEC
+      await dispatch(saveRecordingProgress({ recording, positionSec, durationSec, isCompleted }))
+    }
+  }
+
+  startListening({
+    predicate: (action, state, previousState) =>
+      pollingStopped.match(action) || selectPlayback(state) !== selectPlayback(previousState),
+    effect: (action, { dispatch, getState, getOriginalState }) => {
+      const previousPlayback = selectPlayback(getOriginalState())
+      const playback = selectPlayback(getState())
+
+      const playingFile = selectKodiPlayer(getState())?.file
+      if (previousPlayback && previousPlayback.player.file !== playingFile) {
+        dispatch(reportProgress(previousPlayback, FINAL_SAVE_DISTANCE_SEC))
+        lastReport = null
+      }
+      if (playback) {
+        const isFinal = playback.player.isPaused || pollingStopped.match(action)
+        const distanceSec = isFinal ? FINAL_SAVE_DISTANCE_SEC : PLAYING_SAVE_DISTANCE_SEC
+        dispatch(reportProgress(playback, distanceSec))
+      }
+    }
+  })
+}
+
+function isAheadOfSavedProgress ({ isWatched, lastPositionSec }, positionSec) {
+  return !isWatched && Math.floor(positionSec) > lastPositionSec
+}
