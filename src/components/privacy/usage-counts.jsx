@@ -1,0 +1,44 @@
+import { StyleSheet, View } from 'react-native'
+import { useTheme } from 'react-native-paper'
+import { useSelector } from 'react-redux'
+
+import { Text } from '#app/components/common/text.jsx'
+import { selectUsageCounts } from '#app/store/preferences.js'
+import { spacing } from '#app/styles/metrics.js'
+
+const COUNTS = [
+  { countName: 'plays', label: 'Plays' },
+  { countName: 'casts', label: 'Casts' },
+  { countName: 'failedRequests', label: 'Failed requests' }
+]
+
+export function UsageCounts () {
+  const { colors } = useTheme()
+  const usageCounts = useSelector(selectUsageCounts)
+  const tileColors = { backgroundColor: colors.raisedSurface, borderColor: colors.border }
+
+  return (
+    <View style={styles.container}>
+      <View style={styles.tiles}>
+        {COUNTS.map(({ countName, label }) => (
+          <View
+            key={countName}
+            accessible
+            aria-label={`${label}: ${usageCounts[countName]}`}
+            style={[styles.tile, tileColors]}
+          >
+            <Text variant='title'>{usageCounts[countName]}</Text>
+            <Text variant='metadata' color='secondaryText'>{label}</Text>
+          </View>
+        ))}
+      </View>
+      <Text variant='metadata'>Nothing is sent anywhere. Turning this off deletes the counts.</Text>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  container: { gap: spacing.sm, paddingTop: spacing.xs, paddingBottom: spacing.sm },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  tile: { flexGrow: 1, padding: spacing.sm, borderWidth: 1 }
+})
