@@ -1,6 +1,7 @@
 import { defaultSerializeQueryArgs } from '@reduxjs/toolkit/query/react'
 
 import { useGetSavedResponseQuery } from '#app/store/saved-responses.js'
+import { useIsPageVisible } from './use-is-page-visible.js'
 
 /**
  * Subscribes to a query of the active server. Until the server answers, and when it cannot be
@@ -13,6 +14,11 @@ import { useGetSavedResponseQuery } from '#app/store/saved-responses.js'
  */
 export function useServerQuery (endpoint, args, options) {
   const { currentData, error, isFetching, refetch } = endpoint.useQuery(args, options)
+
+  // Hidden pages stay mounted. Subscribing again on return refetches stale data, as a mount does.
+  const isPageVisible = useIsPageVisible()
+  endpoint.useQuerySubscription(args, { ...options, skip: options?.skip || !isPageVisible })
+
   const cacheKey = defaultSerializeQueryArgs({ endpointName: endpoint.name, queryArgs: args })
   const savedResponse = useGetSavedResponseQuery(cacheKey, {
     skip: options?.skip || currentData !== undefined
