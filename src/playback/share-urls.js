@@ -4,7 +4,7 @@ const UNC_PATH_PATTERN = /^[\\/]{2}(?![?.][\\/])[^\\/]+[\\/]+[^\\/]/
 
 /**
  * Converts a UNC path to an unencoded smb URL, the form that Kodi takes. The mapping with the
- * longest `uncPrefix` wins; prefixes match whole segments and ignore case.
+ * longest `uncPrefix` wins.
  * @param {string} filePath
  * @param {import('#app/storage/settings.js').ShareMapping[]} shareMappings
  * @returns {string | null} Null when `filePath` is not a UNC path.
@@ -14,13 +14,20 @@ export function mapUncPath (filePath, shareMappings) {
 
   const segments = splitPath(filePath)
   const [bestMatch] = shareMappings
+    .filter(({ uncPrefix }) => hasUncPrefix(filePath, uncPrefix))
     .map(({ uncPrefix, replaceWith }) => ({ prefix: splitPath(uncPrefix.trim()), replaceWith }))
-    .filter(({ prefix }) => startsWithSegments(segments, prefix))
     .sort((first, second) => second.prefix.length - first.prefix.length)
   if (!bestMatch) return SMB_SCHEME + segments.join('/')
 
   const baseUrl = bestMatch.replaceWith.trim().replace(/\/+$/, '')
   return [baseUrl, ...segments.slice(bestMatch.prefix.length)].join('/')
+}
+
+/** Returns true when `filePath` starts with the whole segments of `uncPrefix`, ignoring case. */
+export function hasUncPrefix (filePath, uncPrefix) {
+  const segments = splitPath(filePath.toLowerCase())
+  const prefixSegments = splitPath(uncPrefix.trim().toLowerCase())
+  return prefixSegments.every((segment, index) => segment === segments[index])
 }
 
 /**
@@ -36,8 +43,4 @@ export function encodeForPlayer (url) {
 
 function splitPath (path) {
   return path.split(/[\\/]/).filter(Boolean)
-}
-
-function startsWithSegments (segments, prefix) {
-  return prefix.every((segment, index) => segment.toLowerCase() === segments[index]?.toLowerCase())
 }

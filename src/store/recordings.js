@@ -10,7 +10,8 @@ const recordingsApi = serverApi.injectEndpoints({
       query: ({ recordingId }) => (client) => client.getRecording({ recordingId }),
       providesTags: ['Recordings'],
       async onQueryStarted ({ recordingId }, { dispatch, queryFulfilled }) {
-        const { error } = await settleQuery(queryFulfilled)
+        const { data: recording, error } = await settleQuery(queryFulfilled)
+        if (recording) dispatch(updateListedRecording(recording))
         if (error?.code === 'not_found') dispatch(removeListedRecording(recordingId))
       }
     }),
@@ -18,9 +19,11 @@ const recordingsApi = serverApi.injectEndpoints({
     updateRecording: build.mutation({
       query: ({ recordingId, changes }) => (client) =>
         client.updateRecording({ recordingId, changes }),
-      async onQueryStarted (args, { dispatch, queryFulfilled }) {
+      async onQueryStarted ({ recordingId }, { dispatch, queryFulfilled }) {
         const { data: recording } = await settleQuery(queryFulfilled)
-        if (recording) dispatch(replaceCachedRecording(recording))
+        if (!recording) return
+        dispatch(serverApi.util.updateQueryData('getRecording', { recordingId }, () => recording))
+        dispatch(updateListedRecording(recording))
       }
     }),
     deleteRecording: build.mutation({
@@ -44,19 +47,14 @@ function settleQuery (queryFulfilled) {
 }
 
 function removeListedRecording (recordingId) {
-  return recordingsApi.util.updateQueryData('listRecordings', undefined, (recordings) =>
+  return serverApi.util.updateQueryData('listRecordings', undefined, (recordings) =>
     recordings.filter(({ id }) => id !== recordingId)
   )
 }
 
-function replaceCachedRecording (recording) {
-  const { updateQueryData } = recordingsApi.util
-  const { description, ...listedRecording } = recording
-  return (dispatch) => {
-    dispatch(updateQueryData('getRecording', { recordingId: recording.id }, () => recording))
-    dispatch(updateQueryData('listRecordings', undefined, (recordings) => {
-      const index = recordings.findIndex(({ id }) => id === recording.id)
-      if (index !== -1) recordings[index] = listedRecording
-    }))
-  }
+function updateListedRecording ({ description, ...listedFields }) {
+  return serverApi.util.updateQueryData('listRecordings', undefined, (recordings) => {
+    const listedRecording = recordings.find(({ id }) => id === listedFields.id)
+    if (listedRecording) Object.assign(listedRecording, listedFields)
+  })
 }

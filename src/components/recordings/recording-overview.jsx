@@ -1,0 +1,53 @@
+import { ScrollView, StyleSheet, View } from 'react-native'
+
+import { InlineMessage } from '#app/components/common/inline-message.jsx'
+import { Text } from '#app/components/common/text.jsx'
+import { Thumbnail } from '#app/components/common/thumbnail.jsx'
+import { PlayButtons } from '#app/components/playback/play-buttons.jsx'
+import { formatDay } from '#app/formatting/days.js'
+import { formatLength } from '#app/formatting/durations.js'
+import { formatEpisodeLabel, joinLabels } from '#app/formatting/labels.js'
+import { useTimeFormat } from '#app/hooks/use-time-format.js'
+import { getWatchedFraction } from '#app/playback/elapsed-fraction.js'
+import { pageContentStyle, spacing } from '#app/styles/metrics.js'
+import { RecordingDetailsSection } from './recording-details-section.jsx'
+import { RecordingProgressPanel } from './recording-progress-panel.jsx'
+
+export function RecordingOverview ({ recording }) {
+  const { formatTimeRange } = useTimeFormat()
+  const { title, description, channelName, status, failureReason, thumbnailUrl } = recording
+  const episodeLabel = formatEpisodeLabel(recording)
+  const airTime = `${formatDay(recording.start)}, ${formatTimeRange(recording)}`
+  const hasFailed = status === 'failed'
+
+  return (
+    <ScrollView>
+      {status === 'recording' && <RecordingProgressPanel recording={recording} />}
+      {status !== 'recording' && (
+        <Thumbnail
+          large
+          url={thumbnailUrl}
+          title={title}
+          progress={getWatchedFraction(recording)}
+        />
+      )}
+      <View style={pageContentStyle}>
+        <View style={styles.heading}>
+          <Text role='heading' variant='title'>{title}</Text>
+          {Boolean(episodeLabel) && <Text>{episodeLabel}</Text>}
+          <Text variant='metadata'>
+            {joinLabels(channelName, airTime, formatLength(recording))}
+          </Text>
+        </View>
+        <InlineMessage message={failureReason} severity={hasFailed ? 'error' : 'warning'} />
+        {!hasFailed && <PlayButtons recording={recording} />}
+        {Boolean(description) && <Text variant='secondary'>{description}</Text>}
+        <RecordingDetailsSection recording={recording} />
+      </View>
+    </ScrollView>
+  )
+}
+
+const styles = StyleSheet.create({
+  heading: { gap: spacing.xxs }
+})

@@ -1,0 +1,64 @@
+import { useEffect, useEffectEvent } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { useDispatch } from 'react-redux'
+import { useLocation } from 'react-router-native'
+
+import { removeCredentials } from '#app/api/kodi/remove-credentials.js'
+import { Button } from '#app/components/common/button.jsx'
+import { EmptyState } from '#app/components/common/empty-state.jsx'
+import { Section } from '#app/components/common/section.jsx'
+import { Text } from '#app/components/common/text.jsx'
+import { Page } from '#app/components/layout/page.jsx'
+import { useAsyncAction } from '#app/hooks/use-async-action.js'
+import { useGoBack } from '#app/hooks/use-go-back.js'
+import { encodeForPlayer } from '#app/playback/share-urls.js'
+import { playOnPhone } from '#app/store/playback.js'
+import { PAGE_MARGIN, spacing } from '#app/styles/metrics.js'
+
+/** Opens `location.state.media` in an external player and closes when that player returns. */
+export function PlayerHandoffPage () {
+  const { media } = useLocation().state
+  const dispatch = useDispatch()
+  const goBack = useGoBack()
+
+  const playback = useAsyncAction(async () => {
+    await dispatch(playOnPhone(media))
+    goBack()
+  })
+  const startPlayback = useEffectEvent(() => { playback.run() })
+  useEffect(() => startPlayback(), [])
+
+  return (
+    <Page title='Play on phone' hasConnectionBanner={false}>
+      <EmptyState icon='cellphone-play' {...describeHandoff(media, playback.error)}>
+        {playback.error && (
+          <Button variant='primary' label='Try again' onPress={() => playback.run()} />
+        )}
+      </EmptyState>
+      <View style={styles.address}>
+        <Section title='Address' gap={spacing.sm}>
+          <Text selectable variant='secondary' numberOfLines={4}>
+            {removeCredentials(encodeForPlayer(media.url))}
+          </Text>
+        </Section>
+      </View>
+    </Page>
+  )
+}
+
+function describeHandoff (media, error) {
+  if (!error) {
+    return { title: 'Opening player', message: `${media.title} plays in your video player.` }
+  }
+  if (error.code === 'no_player') {
+    return {
+      title: 'No player found',
+      message: 'Install a video player that plays .ts files from network shares'
+    }
+  }
+  return { title: 'Player did not open', message: error.message }
+}
+
+const styles = StyleSheet.create({
+  address: { padding: PAGE_MARGIN }
+})
