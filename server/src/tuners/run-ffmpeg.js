@@ -1,0 +1,58 @@
+import { spawn } from 'node:child_process'
+import { once } from 'node:events'
+import { createInterface } from 'node:readline'
+
+import { createPacketAligner } from './packet-aligner.js'
+import { classifySourceFailure, SOURCE_FAILURES } from './source-failures.js'
+
+// SIGTERM lets ffmpeg close an RTSP session, but does not interrupt a blocked read.
+const SIGKILL_DELAY_MS = 300
+const MAX_STDERR_LINE_COUNT = 10
+
+/**
+ * Runs ffmpeg until it exits, writes nothing for `timeoutMs`, or `signal` aborts. Resolves only
+ * after the process has exited, and rejects if it cannot be spawned.
+ * @returns {Promise<{ reason: string, diagnostics: string[] }>} Neither value contains a URL.
+ */
+export async function runFfmpeg ({ ffmpegArguments, timeoutMs, signal, onPackets }) {
+  signal.throwIfAborted()
+  const ffmpeg = spawn('ffmpeg', ffmpegArguments, { stdio: ['ignore', 'pipe', 'pipe'] })
+  let stderrLines = []
+  let hasOutput = false
+  let hasTimedOut = false
+
+  function terminateProcess () {
+    ffmpeg.kill('SIGTERM')
+    setTimeout(() => ffmpeg.kill('SIGKILL'), SIGKILL_DELAY_MS).unref()
+  }
+
+  // ffmpeg's read timeout misses a source that responds without video, such as a stale playlist.
+  const outputTimer = setTimeout(() => {
+    hasTimedOut = true
+    terminateProcess()
+  }, timeoutMs)
+
+  ffmpeg.stdout.on('data', createPacketAligner((packets) => {
+    // The bytes that ffmpeg flushes on exit would look like a source that has recovered.
+    if (hasTimedOut) return
+    hasOutput = true
+    outputTimer.refresh()
+    onPackets(packets)
+  }))
+  createInterface({ input: ffmpeg.stderr }).on('line', (line) => {
+    stderrLines = [...stderrLines, line].slice(-MAX_STDERR_LINE_COUNT)
+  })
+  signal.addEventListener('abort', terminateProcess)
+
+  try {
+    await once(ffmpeg, 'close')
+  } finally {
+    clearTimeout(outputTimer)
+    signal.removeEventListener('abort', terminateProcess)
+  }
+
+  const diagnostics = stderrLines.filter((line) => !line.includes('/'))
+  if (hasTimedOut) return { reason: SOURCE_FAILURES.silent, diagnostics }
+  if (hasOutput) return { reason: SOURCE_FAILURES.closed, diagnostics }
+  return { reason: classifySourceFailure(stderrLines.join('\n')), diagnostics }
+}
