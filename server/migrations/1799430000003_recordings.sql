@@ -21,7 +21,12 @@ CREATE TABLE recordings (
   tuned_at timestamptz,
   status text NOT NULL CHECK (status IN ('recording', 'complete', 'partial', 'failed')),
   failure_reason text,
-  relative_path text NOT NULL,
+  -- Intervals without video, as [{ startMs, stopMs, reason }]. They decide the final status.
+  gaps jsonb NOT NULL DEFAULT '[]',
+  -- When the final status was stored. After an outage, this is much later than stop_at.
+  ended_at timestamptz,
+  -- Relative to the recordings directory, with forward slashes. Null if nothing was written.
+  relative_path text,
   file_size_bytes bigint NOT NULL DEFAULT 0,
   video_token text NOT NULL UNIQUE,
   thumbnail_token text UNIQUE,

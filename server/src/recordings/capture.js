@@ -1,0 +1,67 @@
+import { PassThrough } from 'node:stream'
+
+import { SERVER_FAILURES } from './gap-reasons.js'
+import { appendGap } from './gaps.js'
+
+// About 35 s of HD video, which covers a disk that has to spin up.
+const MAX_BUFFER_BYTES = 64 * 1024 * 1024
+
+/**
+ * Buffers a tuner's packets in `output`, and notes on `recording` the intervals without packets.
+ * Calls `onChange` after each change to `recording` that has to survive a restart.
+ */
+export function createCapture ({ recording, tunerPool, onChange }) {
+  const output = new PassThrough({ writableHighWaterMark: MAX_BUFFER_BYTES })
+  /** @type {'tuning' | 'receiving' | 'interrupted' | 'closed'} */
+  let state = 'tuning'
+  let interruptionReason = null
+  let lease = null
+
+  /** Acquires a tuner, unless the capture has one or is closed. */
+  function tuneChannel (channel) {
+    if (lease || state === 'closed') return
+    lease = tunerPool.acquireTuner({
+      channel,
+      tunedAt: recording.tunedAt,
+      consumer: { recordingTitle: recording.title, onPackets: bufferPackets, onFailure: beginGap }
+    })
+    if (lease) recording.tunedAt = lease.tunedAt
+    else beginGap(SERVER_FAILURES.noTuner)
+  }
+
+  function bufferPackets (packets) {
+    if (output.writableNeedDrain) {
+      beginGap(SERVER_FAILURES.diskSlow)
+      return
+    }
+    if (state !== 'receiving') endGap()
+    recording.lastPacketAtMs = Date.now()
+    recording.fileSizeBytes += packets.length
+    output.write(packets)
+  }
+
+  function beginGap (reason) {
+    state = 'interrupted'
+    interruptionReason ??= reason
+  }
+
+  function endGap () {
+    appendGap(recording, { reason: interruptionReason })
+    if (recording.fileSizeBytes === 0) recording.start = new Date()
+    state = 'receiving'
+    interruptionReason = null
+    onChange()
+  }
+
+  /** Releases the tuner and ends `output`. `reason` explains an end before `recording.stop`. */
+  function close (reason) {
+    if (state === 'closed') return
+    if (state !== 'receiving') appendGap(recording, { reason: interruptionReason })
+    if (reason) appendGap(recording, { reason, stopMs: recording.stop.getTime() })
+    state = 'closed'
+    lease?.release()
+    output.end()
+  }
+
+  return { output, tuneChannel, close, getState: () => state }
+}

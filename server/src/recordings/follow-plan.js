@@ -1,0 +1,28 @@
+import { isEqual, max } from 'date-fns'
+
+import { willRecord } from '#server/schedules/planner/plan-recordings.js'
+
+import { USER_REASONS } from './gap-reasons.js'
+
+/** Tells whether a recording of `entry` should start. Padding alone is not recorded. */
+export function isDue (entry, now) {
+  return willRecord(entry) && entry.recordStart <= now && now < entry.stop && now < entry.recordStop
+}
+
+/** Applies the times of `entry` to a session, and ends the session if it is over or cancelled. */
+export function applyPlanEntry ({ session, entry, now }) {
+  const { recording, capture } = session
+  if (capture.getState() === 'closed') return
+
+  const isPlanned = entry !== undefined && willRecord(entry)
+  if (isPlanned) {
+    // The plan can be older than an extension.
+    const stop = max([entry.recordStop, recording.extendedStop ?? entry.recordStop])
+    const hasChanged = !isEqual(stop, recording.stop) || !isEqual(entry.stop, recording.programStop)
+    Object.assign(recording, { stop, programStop: entry.stop })
+    if (hasChanged) session.saveState()
+  }
+
+  if (now >= recording.stop) capture.close()
+  else if (!isPlanned) capture.close(USER_REASONS.cancelled)
+}

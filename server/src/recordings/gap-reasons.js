@@ -1,0 +1,36 @@
+/** Causes of missing video that are not faults: they never make a recording `failed`. */
+export const USER_REASONS = {
+  startedLate: 'The program was already on air when recording began',
+  stopped: 'The recording was stopped by hand',
+  cancelled: 'The episode or its schedule was cancelled'
+}
+
+export const SERVER_FAILURES = {
+  notRunning: 'The server was not running',
+  noTuner: 'No tuner was free',
+  diskFull: 'The recordings disk is full',
+  diskSlow: 'The recordings disk was too slow',
+  fileTooLarge: 'The file reached the largest size that the recordings disk allows',
+  fileMissing: 'The file or its folder was removed while recording',
+  accessDenied: 'The server is not allowed to write to the recordings folder',
+  writeFailed: 'The server could not write to the recordings disk'
+}
+
+const FAILURES_BY_ERROR_CODE = {
+  ENOSPC: SERVER_FAILURES.diskFull,
+  EDQUOT: SERVER_FAILURES.diskFull,
+  EFBIG: SERVER_FAILURES.fileTooLarge,
+  ENOENT: SERVER_FAILURES.fileMissing,
+  EACCES: SERVER_FAILURES.accessDenied,
+  EPERM: SERVER_FAILURES.accessDenied,
+  EROFS: SERVER_FAILURES.accessDenied
+}
+
+/** Maps an error of `node:fs` to one of `SERVER_FAILURES`. */
+export function classifyFileError (error) {
+  return FAILURES_BY_ERROR_CODE[error.code] ?? SERVER_FAILURES.writeFailed
+}
+
+export function isFault (reason) {
+  return !Object.values(USER_REASONS).includes(reason)
+}

@@ -1,0 +1,81 @@
+import { mkdir, open, readdir, realpath, rm, rmdir, stat, truncate } from 'node:fs/promises'
+import path from 'node:path'
+
+import pLimit from 'p-limit'
+
+import { PACKET_SIZE_BYTES } from '#server/tuners/packet-aligner.js'
+
+import {
+  buildFileNames, chooseUnusedFileName, findEquivalentName, getThumbnailPath
+} from './file-names.js'
+
+// Creation and deletion each list a directory and then act on that listing.
+const runExclusively = pLimit(1)
+
+/**
+ * Creates the file of a new recording, and never overwrites one.
+ * @returns {Promise<{ fileHandle: import('node:fs/promises').FileHandle, relativePath: string }>}
+ */
+export function createRecordingFile (recordingsDirectory, recording) {
+  return runExclusively(async () => {
+    const names = buildFileNames(recording)
+    const existingDirectoryNames = await listOrCreateDirectory(recordingsDirectory)
+    const directoryName =
+      findEquivalentName(names.directoryName, existingDirectoryNames) ?? names.directoryName
+    const directory = path.join(recordingsDirectory, directoryName)
+    const fileName = chooseUnusedFileName(names.baseName, await listOrCreateDirectory(directory))
+
+    const fileHandle = await open(path.join(directory, fileName), 'wx')
+    return { fileHandle, relativePath: `${directoryName}/${fileName}` }
+  })
+}
+
+/** Opens a file for appending, without the incomplete packet that a crash can leave at its end. */
+export async function reopenRecordingFile (recordingsDirectory, relativePath) {
+  const filePath = path.join(recordingsDirectory, relativePath)
+  const stats = await statRecordingFile(recordingsDirectory, relativePath)
+  if (stats) await truncate(filePath, stats.size - (stats.size % PACKET_SIZE_BYTES))
+  else await mkdir(path.dirname(filePath), { recursive: true })
+  return open(filePath, 'a')
+}
+
+/** Returns the file's `fs.Stats`, or null if the recording has no accessible file. */
+export async function statRecordingFile (recordingsDirectory, relativePath) {
+  if (!relativePath) return null
+  return stat(path.join(recordingsDirectory, relativePath)).catch(() => null)
+}
+
+/**
+ * Deletes a video, its thumbnail and, if that leaves it empty, their directory. Rejects a path
+ * that leaves `recordingsDirectory`, also through a symbolic link.
+ */
+export function deleteRecordingFiles (recordingsDirectory, relativePath) {
+  return runExclusively(async () => {
+    const rootDirectory = await realpath(recordingsDirectory)
+    const filePath = path.join(rootDirectory, relativePath)
+    const directory = await resolveExistingPath(path.dirname(filePath))
+    if (!directory) return
+    if (!path.join(directory, path.sep).startsWith(path.join(rootDirectory, path.sep))) {
+      throw new Error(`relativePath "${relativePath}" resolves outside RECORDINGS_DIRECTORY`)
+    }
+
+    await rm(filePath, { force: true })
+    await rm(getThumbnailPath(filePath), { force: true })
+    const remainingNames = await readdir(directory)
+    if (remainingNames.length === 0 && directory !== rootDirectory) await rmdir(directory)
+  })
+}
+
+async function listOrCreateDirectory (directory) {
+  await mkdir(directory, { recursive: true })
+  return readdir(directory)
+}
+
+async function resolveExistingPath (unresolvedPath) {
+  try {
+    return await realpath(unresolvedPath)
+  } catch (error) {
+    if (error.code === 'ENOENT') return null
+    throw error
+  }
+}
