@@ -33,7 +33,15 @@ export function planRecordings (state) {
     )
     if (schedule) plan.push(planRecording({ state, plan, program, schedule }))
   }
-  return plan
+  return plan.map((entry) => addBlockedPrograms(entry, plan))
+}
+
+/** The real server lists a conflict on both sides, also on the entry that holds the tuner. */
+function addBlockedPrograms (entry, plan) {
+  const blockedIds = plan
+    .filter((other) => other.ConflictingPrograms.includes(entry.Program.UpcomingProgramId))
+    .map((other) => other.Program.UpcomingProgramId)
+  return { ...entry, ConflictingPrograms: [...entry.ConflictingPrograms, ...blockedIds] }
 }
 
 function planRecording ({ state, plan, program, schedule }) {

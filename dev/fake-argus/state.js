@@ -51,7 +51,9 @@ export function createState ({ timeZone, getNow }) {
     activeRecordings: [],
     cancelledIds: new Set(),
     startedIds: new Set(),
-    liveStreams: []
+    liveStreams: [],
+    rtspHost: 'TVSERVER',
+    timeshiftExtension: '.ts.tsbuffer'
   }
 }
 

@@ -47,7 +47,7 @@ export function isInProgress (stored, active) {
 function getOutcome (stored, active) {
   if (isInProgress(stored, active)) return { status: 'recording', failureReason: null }
   if (stored.IsFileOnDisk === false) {
-    return { status: 'failed', failureReason: 'The server cannot find the file' }
+    return { status: 'failed', failureReason: 'The server cannot find the file.' }
   }
   const failureReason = getPartialReason(stored)
   return { status: failureReason ? 'partial' : 'complete', failureReason }
@@ -55,14 +55,14 @@ function getOutcome (stored, active) {
 
 // Real servers also set `IsPartialRecording` on recordings that span the whole program.
 function getPartialReason (stored) {
-  if (!stored.RecordingStopTime) return 'The recording was interrupted'
+  if (!stored.RecordingStopTime) return 'The recording was interrupted.'
   if (!stored.IsPartialRecording) return null
 
   if (exceedsTolerance(stored.RecordingStopTime, stored.ProgramStopTime)) {
-    return 'The recording stopped before the program ended'
+    return 'The recording stopped before the program ended.'
   }
   if (exceedsTolerance(stored.ProgramStartTime, stored.RecordingStartTime)) {
-    return 'The recording started after the program began'
+    return 'The recording started after the program began.'
   }
   return null
 }

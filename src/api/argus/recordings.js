@@ -72,7 +72,7 @@ export async function deleteRecording (connection, { recordingId, alsoDeleteFile
   const stored = await findById(connection, RECORDING_PATH, recordingId)
   if (!stored) return null
   if (isInProgress(stored, active)) {
-    const message = 'This recording is still in progress. Stop it first.'
+    const message = 'This program is still being recorded. Stop the recording first.'
     throw new ApiError({ code: 'recording_active', message })
   }
 

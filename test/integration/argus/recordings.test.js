@@ -1,0 +1,91 @@
+import { addMinutes, subHours, subYears } from 'date-fns'
+
+import { startFakeArgus } from '#test/helpers/fake-argus.js'
+
+let argus
+let stored
+let recordingId
+
+beforeEach(async () => {
+  argus = await startFakeArgus()
+  stored = argus.state.recordings[0]
+  recordingId = stored.RecordingId
+})
+afterEach(() => argus.stop())
+
+async function findListed () {
+  return (await argus.client.listRecordings()).find(({ id }) => id === recordingId)
+}
+
+test.each([
+  { alsoDeleteFile: undefined, isFileKept: true },
+  { alsoDeleteFile: false, isFileKept: true },
+  { alsoDeleteFile: true, isFileKept: false }
+])('alsoDeleteFile=$alsoDeleteFile gives isFileKept=$isFileKept', async (testCase) => {
+  await argus.client.deleteRecording({ recordingId, alsoDeleteFile: testCase.alsoDeleteFile })
+
+  expect(stored.IsFileOnDisk).toBe(testCase.isFileKept)
+})
+
+test('marking a recording watched again preserves its watched count', async () => {
+  stored.FullyWatchedCount = 3
+
+  await argus.client.updateRecording({ recordingId, changes: { isWatched: true } })
+
+  expect(stored.FullyWatchedCount).toBe(3)
+})
+
+test('marking a recording unwatched resets it to never watched', async () => {
+  Object.assign(stored, { FullyWatchedCount: 3, LastWatchedPosition: 0 })
+
+  await argus.client.updateRecording({ recordingId, changes: { isWatched: false } })
+
+  expect(stored).toMatchObject({ FullyWatchedCount: 0, LastWatchedPosition: null })
+})
+
+test('ignores the partial flag of a recording that spans its program', async () => {
+  stored.IsPartialRecording = true
+
+  expect(await findListed()).toMatchObject({ status: 'complete', failureReason: null })
+})
+
+test('reports a late start as partial', async () => {
+  stored.IsPartialRecording = true
+  stored.RecordingStartTime = addMinutes(stored.ProgramStartTime, 10)
+
+  expect(await findListed()).toMatchObject({
+    status: 'partial',
+    failureReason: 'The recording started after the program began.'
+  })
+})
+
+test('reports a missing file as failed, in the list and in the detail', async () => {
+  stored.IsFileOnDisk = false
+
+  expect(await findListed()).toMatchObject({ status: 'failed' })
+  expect(await argus.client.getRecording({ recordingId })).toMatchObject({ status: 'failed' })
+})
+
+test('lists a recording that a crash left without a stop time', async () => {
+  stored.RecordingStopTime = null
+
+  expect(await findListed()).toMatchObject({ status: 'partial' })
+})
+
+test('endedAfter requests only the titles that were recorded recently', async () => {
+  Object.assign(stored, { Title: 'Last Year', ProgramStartTime: subYears(new Date(), 1) })
+
+  await argus.client.listRecordings({ endedAfter: subHours(new Date(), 1).toISOString() })
+
+  const requests = argus.listRequests('RecordingsForProgramTitle')
+  const requestedTitles = requests.map(({ body }) => body.ProgramTitle)
+  expect(requestedTitles).toContain('Deep Time')
+  expect(requestedTitles).not.toContain('Last Year')
+})
+
+test('omits the active recording of a radio channel', async () => {
+  for (const channel of argus.state.channels) channel.ChannelType = 1
+
+  expect(await argus.client.listActiveRecordings()).toEqual([])
+  expect(argus.state.activeRecordings).not.toEqual([])
+})
