@@ -40,7 +40,7 @@ export function RecordingOverview ({ recording }) {
           </Text>
         </View>
         <InlineMessage message={failureReason} severity={hasFailed ? 'error' : 'warning'} />
-        {!hasFailed && <PlayButtons recording={recording} />}
+        {!hasFailed && recording.filePath !== '' && <PlayButtons recording={recording} />}
         {Boolean(description) && <Text variant='secondary'>{description}</Text>}
         <RecordingDetailsSection recording={recording} />
       </View>
