@@ -16,9 +16,9 @@ const STATUS_BY_CODE = {
 
 /** A failure that is sent as application/problem+json. The app shows `detail` to its user. */
 export class ProblemError extends Error {
-  /** @param {{ code: string, detail: string, errors?: { field, message }[] }} problem */
-  constructor ({ code, detail, errors }) {
-    super(detail)
+  /** @param {{ code: string, detail: string, errors?: object[], cause?: Error }} problem */
+  constructor ({ code, detail, errors, cause }) {
+    super(detail, { cause })
     this.code = code
     this.status = STATUS_BY_CODE[code]
     this.errors = errors

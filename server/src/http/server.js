@@ -1,9 +1,16 @@
 import { once } from 'node:events'
 import http from 'node:http'
+import net from 'node:net'
 
 const DRAIN_TIMEOUT_MS = 2000
 
-/** Resolves with the listening server. Rejects when the address is in use. */
+export async function assertAddressAvailable ({ host, port }) {
+  const server = net.createServer((socket) => socket.destroy()).listen({ host, port })
+  await once(server, 'listening')
+  await once(server.close(), 'close')
+}
+
+/** Resolves with the listening server. */
 export async function startHttpServer (app, { host, port }) {
   const server = http.createServer(app).listen({ host, port })
   await once(server, 'listening')

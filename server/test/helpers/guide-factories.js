@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto'
 
 import { addHours, addMinutes, startOfMinute } from 'date-fns'
 
-import { normalizeTitle } from '#server/guide/normalize-title.js'
+import { runInTransaction } from '#server/database.js'
+import { copyPrograms } from '#server/guide/copy-programs.js'
 import { createProgramId } from '#server/guide/program-id.js'
 
 /** Inserts a channel after the existing ones. The default URL is a closed loopback port. */
@@ -40,21 +41,17 @@ export async function insertProgram (database, overrides) {
     episodeNumber: null,
     episodeKey: null,
     description: null,
+    category: null,
+    imageUrl: null,
     start,
     stop: addMinutes(start, 30),
     ...overrides
   }
-  const id = createProgramId(program)
-  await database.query(
-    `INSERT INTO programs
-       (id, channel_id, title, normalized_title, episode_title, season_number, episode_number,
-        episode_key, description, start_at, stop_at)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11)`,
-    [
-      id, program.channelId, program.title, normalizeTitle(program.title), program.episodeTitle,
-      program.seasonNumber, program.episodeNumber, program.episodeKey, program.description,
-      program.start, program.stop
-    ]
-  )
-  return { id, ...program }
+  const row = {
+    ...program,
+    normalizedTitle: normalizeTitle(program.title),
+    normalizedEpisodeTitle: program.episodeTitle && normalizeTitle(program.episodeTitle)
+  }
+  await runInTransaction(database, (client) => copyPrograms(client, [[row]]))
+  return { id: createProgramId(program), ...program }
 }
