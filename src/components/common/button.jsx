@@ -1,0 +1,58 @@
+import { StyleSheet } from 'react-native'
+import { useTheme } from 'react-native-paper'
+
+import { spacing, TOUCH_TARGET_SIZE } from '#app/styles/metrics.js'
+import { Icon } from './icon.jsx'
+import { Spinner } from './spinner.jsx'
+import { Text } from './text.jsx'
+import { Touchable } from './touchable.jsx'
+
+const VARIANT_COLORS = {
+  primary: { background: 'primary', border: 'primaryBorder', content: 'onPrimary' },
+  danger: { background: 'error', border: 'error', content: 'onError' },
+  outlined: { border: 'border', content: 'text' },
+  text: { content: 'secondaryText' }
+}
+
+/** While `loading`, the button shows a spinner and ignores presses. */
+export function Button ({
+  label, icon, variant = 'outlined', color, compact, loading, onPress, style, ...touchableProps
+}) {
+  const { colors } = useTheme()
+  const { background, border, content } = VARIANT_COLORS[variant]
+  const contentColor = color ?? content
+  const colorStyle = {
+    backgroundColor: colors[background] ?? 'transparent',
+    borderColor: colors[border] ?? 'transparent'
+  }
+
+  return (
+    <Touchable
+      aria-label={label}
+      aria-busy={loading}
+      hitSlop={compact ? spacing.xs : undefined}
+      onPress={loading ? undefined : onPress}
+      style={[styles.button, compact && styles.compact, colorStyle, style]}
+      {...touchableProps}
+    >
+      {loading && <Spinner color={contentColor} />}
+      {!loading && icon && <Icon name={icon} size={18} color={contentColor} />}
+      <Text variant='button' color={contentColor} style={styles.label}>{label}</Text>
+    </Touchable>
+  )
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: TOUCH_TARGET_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: 20,
+    paddingVertical: spacing.xs,
+    borderWidth: 1
+  },
+  compact: { minHeight: TOUCH_TARGET_SIZE - 2 * spacing.xs, paddingHorizontal: spacing.md },
+  label: { flexShrink: 1, textAlign: 'center' }
+})

@@ -1,0 +1,7 @@
+import { ActivityIndicator } from 'react-native'
+import { useTheme } from 'react-native-paper'
+
+export function Spinner ({ size = 18, color = 'secondaryText' }) {
+  const { colors } = useTheme()
+  return <ActivityIndicator aria-hidden size={size} color={colors[color]} />
+}

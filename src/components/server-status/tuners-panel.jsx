@@ -1,0 +1,41 @@
+import { StyleSheet, View } from 'react-native'
+
+import { LiveHeading } from '#app/components/common/live-heading.jsx'
+import { LivePanel } from '#app/components/common/live-panel.jsx'
+import { Text } from '#app/components/common/text.jsx'
+import { joinLabels } from '#app/formatting/labels.js'
+import { formatCount } from '#app/formatting/numbers.js'
+import { spacing } from '#app/styles/metrics.js'
+
+/** `tuners` are those in use. `tunerCount` is null when the server cannot report it. */
+export function TunersPanel ({ tuners, tunerCount }) {
+  const usedCount = tunerCount === null ? tuners.length : `${tuners.length} of ${tunerCount}`
+
+  return (
+    <LivePanel style={styles.panel}>
+      <LiveHeading
+        title='Tuners'
+        hasDot={tuners.length > 0}
+        trailing={<Text variant='liveLabel'>{usedCount} in use</Text>}
+      />
+      {tuners.map((tuner) => (
+        <View key={tuner.channelId}>
+          <Text variant='heading'>{tuner.channelName}</Text>
+          <Text variant='metadata'>{formatTunerUsage(tuner)}</Text>
+        </View>
+      ))}
+      {tuners.length === 0 && <Text variant='secondary'>Nothing is being recorded or watched</Text>}
+    </LivePanel>
+  )
+}
+
+function formatTunerUsage ({ recordingTitles, liveStreamCount }) {
+  return joinLabels(
+    recordingTitles.length > 0 && `Recording ${recordingTitles.join(', ')}`,
+    liveStreamCount > 0 && formatCount(liveStreamCount, 'live viewer')
+  )
+}
+
+const styles = StyleSheet.create({
+  panel: { gap: spacing.md, paddingVertical: spacing.lg }
+})

@@ -1,0 +1,50 @@
+import { StyleSheet, View } from 'react-native'
+import { useSelector } from 'react-redux'
+import { useNavigate } from 'react-router-native'
+
+import { SERVER_KINDS } from '#app/api/recording-client.js'
+import { formatAddress } from '#app/api/transport.js'
+import { AddRow } from '#app/components/common/add-row.jsx'
+import { Dot } from '#app/components/common/dot.jsx'
+import { SectionRow } from '#app/components/common/section-row.jsx'
+import { Section } from '#app/components/common/section.jsx'
+import { Text } from '#app/components/common/text.jsx'
+import { joinLabels } from '#app/formatting/labels.js'
+import { paths } from '#app/navigation/paths.js'
+import { selectServers } from '#app/store/servers.js'
+
+export function ServersSection () {
+  const navigate = useNavigate()
+  const servers = useSelector(selectServers)
+
+  const activeMarker = (
+    <View style={styles.activeMarker}>
+      <Dot size={6} color='success' />
+      <Text variant='metadata' color='success'>Active</Text>
+    </View>
+  )
+
+  return (
+    <Section title='Recording servers'>
+      {servers.map((server) => (
+        <SectionRow
+          key={server.id}
+          title={server.name}
+          subtitle={joinLabels(formatAddress(server), SERVER_KINDS[server.kind].label)}
+          trailing={server.isActive && activeMarker}
+          onPress={() => navigate(paths.server(server.id))}
+        />
+      ))}
+      <SectionRow
+        title='Server status'
+        subtitle='Disk, tuners and guide'
+        onPress={() => navigate(paths.serverStatus)}
+      />
+      <AddRow label='Add server' onPress={() => navigate(paths.newServer)} />
+    </Section>
+  )
+}
+
+const styles = StyleSheet.create({
+  activeMarker: { flexDirection: 'row', alignItems: 'center', gap: 6 }
+})
