@@ -1,6 +1,8 @@
 import { pickProperties } from './properties.js'
 import { RpcError } from './rpc-error.js'
-import { getCurrentWindow, getPlayback, isFullscreen, WINDOWS } from './state.js'
+import {
+  applyAfterResponse, getCurrentWindow, getPlayback, isFullscreen, WINDOWS
+} from './state.js'
 
 const STEP_OFFSETS_SEC = { stepforward: 10, stepback: -10, bigstepforward: 600, bigstepback: -600 }
 
@@ -27,8 +29,8 @@ export const GUI_METHODS = {
   'Input.ContextMenu': acknowledgeKey,
 
   'Input.Back': (params, { state }) => {
-    if (!state.dialog) state.isFullscreen = false
-    state.dialog = null
+    const changes = state.dialog ? { dialog: null } : { isFullscreen: false }
+    applyAfterResponse(() => Object.assign(state, changes))
     return 'OK'
   },
 

@@ -1,18 +1,15 @@
 import { AUDIO_STREAMS, getPlayerProperties, pickProperties, SUBTITLES } from './properties.js'
 import { RpcError } from './rpc-error.js'
 import { getSeekTargetSec } from './seek-target.js'
-import { getPlayback, startPlayback, WINDOWS } from './state.js'
-
-// Kodi responds to `Player.Open` and `Player.Stop` before the player has opened or closed.
-const PLAYER_DELAY_MS = 100
+import { applyAfterResponse, getPlayback, startPlayback, WINDOWS } from './state.js'
 
 export const PLAYER_METHODS = {
   'Player.Open': ({ item: { file } }, { state, switches }) => {
     if (!file.includes('://')) throw new RpcError('invalidParams')
     if (!switches.isFileMissing) {
-      startPlayback(state, { file, delayMs: PLAYER_DELAY_MS })
+      applyAfterResponse(() => startPlayback(state, { file }))
     } else if (getPlayback(state)) {
-      closePlayer(state)
+      applyAfterResponse(() => closePlayer(state))
     } else {
       state.dialog = WINDOWS.okDialog
     }
@@ -20,7 +17,7 @@ export const PLAYER_METHODS = {
   },
 
   'Player.Stop': (params, { state }) => {
-    if (getPlayback(state)) closePlayer(state)
+    if (getPlayback(state)) applyAfterResponse(() => closePlayer(state))
     return 'OK'
   },
 
@@ -50,7 +47,8 @@ export const PLAYER_METHODS = {
     const playback = requirePlayback(kodi, playerid)
     if (playback.durationSec === 0) throw new RpcError('failedToExecute')
     const { version } = kodi.switches
-    playback.positionSec = getSeekTargetSec({ value, version, positionSec: playback.positionSec })
+    const positionSec = getSeekTargetSec({ value, version, positionSec: playback.positionSec })
+    applyAfterResponse(() => Object.assign(playback, { positionSec, positionSetAtMs: Date.now() }))
     return pickProperties(getPlayerProperties(playback), ['percentage', 'time', 'totaltime'])
   },
 
@@ -75,7 +73,7 @@ export const PLAYER_METHODS = {
 }
 
 function closePlayer (state) {
-  state.playback.closesAtMs = Date.now() + PLAYER_DELAY_MS
+  state.playback = null
   if (state.dialog === WINDOWS.videoOsd) state.dialog = null
 }
 

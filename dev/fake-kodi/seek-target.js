@@ -11,7 +11,7 @@ const TIME_FIELD_MAXIMUMS = { hours: 23, minutes: 59, seconds: 59, milliseconds:
 export function getSeekTargetSec ({ value, version, positionSec }) {
   if (version <= 18 && isTimeObject(value)) return convertToSeconds(value)
   if (version >= 15 && isTimeObject(value.time)) return convertToSeconds(value.time)
-  if (version >= 15 && Number.isInteger(value.seconds)) {
+  if (version >= 15 && Number.isInteger(value.seconds) && Object.keys(value).length === 1) {
     return Math.max(positionSec + value.seconds, 0)
   }
   throw new RpcError('invalidParams')

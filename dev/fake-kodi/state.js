@@ -6,6 +6,7 @@ export const WINDOWS = {
   videoOsd: { id: 12901, label: 'Fullscreen OSD' }
 }
 
+const EFFECT_DELAY_MS = 50
 const DEFAULT_DURATION_SEC = 58 * 60
 const LIVE_STREAM_PATTERN = /^rtsp:|\/live-streams\//
 
@@ -13,13 +14,17 @@ export function createState () {
   return { volume: 65, isMuted: false, isFullscreen: false, dialog: null, playback: null }
 }
 
-/** Starts playback `delayMs` from now. A stream has a `durationSec` of 0 and cannot seek. */
+/** Kodi responds to several methods before their effect shows in its status. */
+export function applyAfterResponse (applyEffect) {
+  setTimeout(applyEffect, EFFECT_DELAY_MS)
+}
+
+/** A stream has a `durationSec` of 0 and cannot seek. */
 export function startPlayback (state, {
   file,
   positionSec = 0,
   durationSec = LIVE_STREAM_PATTERN.test(file) ? 0 : DEFAULT_DURATION_SEC,
-  isPaused = false,
-  delayMs = 0
+  isPaused = false
 }) {
   state.isFullscreen = true
   state.playback = {
@@ -29,8 +34,7 @@ export function startPlayback (state, {
     durationSec,
     isPaused,
     positionSec,
-    positionSetAtMs: Date.now() + delayMs,
-    closesAtMs: Infinity,
+    positionSetAtMs: Date.now(),
     audioIndex: 0,
     subtitleIndex: 0,
     isSubtitleEnabled: false
@@ -39,9 +43,9 @@ export function startPlayback (state, {
 
 /** Returns the playback with its position brought up to date, or null when no player is open. */
 export function getPlayback ({ playback }) {
-  const nowMs = Date.now()
-  if (!playback || nowMs < playback.positionSetAtMs || nowMs >= playback.closesAtMs) return null
+  if (!playback) return null
 
+  const nowMs = Date.now()
   if (!playback.isPaused) playback.positionSec += (nowMs - playback.positionSetAtMs) / 1000
   playback.positionSetAtMs = nowMs
   const hasEnded = playback.durationSec > 0 && playback.positionSec >= playback.durationSec

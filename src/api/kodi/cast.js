@@ -2,7 +2,7 @@ import { ApiError } from '#app/api/api-error.js'
 import { stopPlayback } from './playback.js'
 import { removeCredentials } from './remove-credentials.js'
 import { callMethod } from './rpc.js'
-import { seekPlayer } from './seek.js'
+import { seekTo } from './seek.js'
 import { waitForStatus } from './wait-for-status.js'
 import { WINDOW_IDS } from './window-ids.js'
 
@@ -13,27 +13,26 @@ const START_TIMEOUT_MS = 30_000
  * Plays `url` from `positionSec` and resolves with the status once the position advances.
  * `Player.Open` also answers "OK" for a file that Kodi cannot open, so its result proves nothing.
  * @param {import('./client.js').KodiSession} session
- * @param {{ url: string, positionSec?: number, timeoutMs?: number }} media The path of an smb
- *   `url` is not percent-encoded.
+ * @param {{ url: string, positionSec?: number }} media The path of an smb `url` is not encoded.
  * @throws {ApiError} With code `playback_failed` when playback does not start.
  */
-export async function castMedia (session, { url, positionSec, timeoutMs = START_TIMEOUT_MS }) {
+export async function castMedia (session, { url, positionSec }) {
   const file = removeCredentials(url)
   const hasStarted = ({ player }) => player?.file === file && player.positionSec > 0
+  const hasOutcome = (status) => hasStarted(status) || isFailureDialogOpen(status)
 
   await resetToIdle(session)
-  const params = { item: { file: url } }
-  await callMethod(session.connection, { method: 'Player.Open', params, timeoutMs })
-    .catch(() => throwOpenError(session, file))
+  await callMethod(session.connection, {
+    method: 'Player.Open',
+    params: { item: { file: url } },
+    timeoutMs: START_TIMEOUT_MS
+  }).catch(() => throwOpenError(session, file))
 
-  const status = await waitForStatus(session.readStatus, {
-    isExpected: (candidate) => hasStarted(candidate) || isFailureDialogOpen(candidate),
-    timeoutMs
-  })
+  const status = await waitForStatus(session.readStatus, hasOutcome, START_TIMEOUT_MS)
   if (!hasStarted(status)) throw createPlaybackError(file)
 
   // `options.resume` of `Player.Open` corrupts the clock of a .ts file on Kodi 20.
-  return positionSec > 0 ? seekPlayer(session, { status, positionSec }) : status
+  return positionSec > 0 ? seekTo(session, positionSec) : status
 }
 
 /**
@@ -42,7 +41,11 @@ export async function castMedia (session, { url, positionSec, timeoutMs = START_
  */
 async function resetToIdle (session) {
   const status = await stopPlayback(session)
-  if (isFailureDialogOpen(status)) await callMethod(session.connection, { method: 'Input.Back' })
+  if (!isFailureDialogOpen(status)) return
+
+  await callMethod(session.connection, { method: 'Input.Back' })
+  // During its closing animation the dialog would pass for a failure of the new cast.
+  await waitForStatus(session.readStatus, (newStatus) => !isFailureDialogOpen(newStatus))
 }
 
 function isFailureDialogOpen ({ player, windowId }) {

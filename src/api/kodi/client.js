@@ -2,7 +2,7 @@ import { castMedia } from './cast.js'
 import { createCommandQueue } from './command-queue.js'
 import { pressKey, sendText } from './input.js'
 import { enterFullscreen, setPaused, stopPlayback } from './playback.js'
-import { createSeekCommands } from './seek.js'
+import { seekBy, seekTo } from './seek.js'
 import { createStatusReader } from './status.js'
 import { listTracks, setAudioTrack, setSubtitleTrack } from './tracks.js'
 import { changeVolume, setMuted } from './volume.js'
@@ -22,7 +22,6 @@ import { changeVolume, setMuted } from './volume.js'
 export function createKodiClient ({ host, port, username, password }) {
   const connection = { host, port, username, password }
   const session = { connection, readStatus: createStatusReader(connection) }
-  const { seekTo, seekBy } = createSeekCommands(session)
   const enqueueCommand = createCommandQueue()
   // Keys have their own queue, so that they can answer a dialog on the TV during a cast.
   const enqueueInput = createCommandQueue()
@@ -34,8 +33,8 @@ export function createKodiClient ({ host, port, username, password }) {
     castMedia: (media) => enqueueCommand(() => castMedia(session, media)),
     setPaused: (isPaused) => enqueueCommand(() => setPaused(session, isPaused)),
     stopPlayback: () => enqueueCommand(() => stopPlayback(session)),
-    seekTo: (positionSec) => enqueueCommand(() => seekTo(positionSec)),
-    seekBy: (offsetSec) => enqueueCommand(() => seekBy(offsetSec)),
+    seekTo: (positionSec) => enqueueCommand(() => seekTo(session, positionSec)),
+    seekBy: (offsetSec) => enqueueCommand(() => seekBy(session, offsetSec)),
     changeVolume: (offset) => enqueueCommand(() => changeVolume(session, offset)),
     setMuted: (isMuted) => enqueueCommand(() => setMuted(session, isMuted)),
     enterFullscreen: () => enqueueCommand(() => enterFullscreen(session)),

@@ -1,8 +1,6 @@
 import { callMethod } from './rpc.js'
 import { waitForStatus } from './wait-for-status.js'
 
-const STOP_TIMEOUT_MS = 5000
-
 /** @typedef {import('./client.js').KodiSession} KodiSession */
 
 /**
@@ -28,10 +26,7 @@ export async function stopPlayback ({ connection, readStatus }) {
   if (!status.player) return status
 
   await callMethod(connection, { method: 'Player.Stop', params: { playerid: status.player.id } })
-  return waitForStatus(readStatus, {
-    isExpected: ({ player }) => player === null,
-    timeoutMs: STOP_TIMEOUT_MS
-  })
+  return waitForStatus(readStatus, ({ player }) => player === null)
 }
 
 /**

@@ -1,12 +1,15 @@
-const CHECK_INTERVAL_MS = 200
+const CHECK_INTERVAL_MS = 100
+const DEFAULT_TIMEOUT_MS = 5000
+
+/** @typedef {import('./status.js').KodiStatus} KodiStatus */
 
 /**
  * Reads the status until `isExpected` accepts it or `timeoutMs` has elapsed, and resolves with the
  * last status in both cases.
- * @param {() => Promise<import('./status.js').KodiStatus>} readStatus
- * @param {{ isExpected: (status: object) => boolean, timeoutMs: number }} options
+ * @param {() => Promise<KodiStatus>} readStatus
+ * @param {(status: KodiStatus) => boolean} isExpected
  */
-export async function waitForStatus (readStatus, { isExpected, timeoutMs }) {
+export async function waitForStatus (readStatus, isExpected, timeoutMs = DEFAULT_TIMEOUT_MS) {
   const deadlineMs = Date.now() + timeoutMs
   let status = await readStatus()
   while (!isExpected(status) && Date.now() < deadlineMs) {
