@@ -10,9 +10,7 @@ import { showToast } from './toast.js'
  * Plays `media` on `mediaCenter` and points the remote at it. Rejects with an `ApiError` when
  * playback does not start.
  * @param {import('#app/storage/settings.js').MediaCenterHost} mediaCenter
- * @param {{
- *   url: string, title: string, subtitle?: string, positionSec?: number, recording?: object
- * }} media
+ * @param {import('#app/playback/recording-media.js').Media} media
  */
 export function castToMediaCenter (mediaCenter, { url, title, subtitle, positionSec, recording }) {
   return async (dispatch, getState) => {

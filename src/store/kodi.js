@@ -28,6 +28,7 @@ export const kodiSlice = createSlice({
     selectKodiStatus: (state) => state.status,
     selectIsKodiConnected: (state) => state.status !== null,
     selectKodiPlayer: (state) => state.status?.player ?? null,
+    selectHasKodiPlayer: (state) => Boolean(state.status?.player),
     selectKodiError: (state) => state.error,
     selectKodiRetryAtMs: (state) => state.retryAtMs
   }
@@ -39,6 +40,7 @@ export const {
   selectKodiStatus,
   selectIsKodiConnected,
   selectKodiPlayer,
+  selectHasKodiPlayer,
   selectKodiError,
   selectKodiRetryAtMs
 } = kodiSlice.selectors
