@@ -10,15 +10,16 @@ export async function seedDemoData ({ client, services }) {
     await insertRecording(services, recording)
   }
 
-  const runningEntries = services.planStore.getPlan().filter(({ start }) => start < new Date())
-  for (const { programId } of runningEntries) await backdateRecording(services.recorder, programId)
+  const runningCount = services.planStore.getPlan().filter(({ start }) => start < new Date()).length
+  await waitUntil(async () => (await client.listActiveRecordings()).length === runningCount)
+  for (const { recordingId } of await client.listActiveRecordings()) {
+    await backdateRecording(services.recorder.findSession(recordingId))
+  }
 }
 
 // A recording that joins a running program would show no progress and end as partial.
-async function backdateRecording (recorder, programId) {
-  const session = await waitUntil(() => recorder.listSessions().find(
-    ({ recording }) => recording.programId === programId && recording.lastPacketAtMs
-  ))
-  Object.assign(session.recording, { start: session.recording.programStart, gaps: [] })
-  await session.saveState()
+async function backdateRecording ({ recording, saveState }) {
+  await waitUntil(() => recording.fileSizeBytes > 0)
+  Object.assign(recording, { start: recording.programStart, gaps: [] })
+  await saveState()
 }
