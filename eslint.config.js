@@ -1,6 +1,6 @@
 import reactHooks from 'eslint-plugin-react-hooks'
 import globals from 'globals'
-import neostandard, { resolveIgnoresFromGitignore } from 'neostandard'
+import neostandard from 'neostandard'
 
 const DOMAIN_DIRECTORIES = [
   'alerts', 'formatting', 'guide', 'navigation', 'playback', 'recordings', 'schedules', 'settings'
@@ -68,7 +68,7 @@ function createLayerConfig ({ directories, allowsReact }, layerIndex) {
 }
 
 export default [
-  ...neostandard({ ignores: [...resolveIgnoresFromGitignore(), 'src/api/generated-types.d.ts'] }),
+  ...neostandard({ ignores: ['android/', 'build/', 'src/api/generated-types.d.ts'] }),
   {
     rules: {
       'no-empty': 'error',
