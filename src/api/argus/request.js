@@ -39,9 +39,11 @@ export async function findById (connection, path, id) {
 export async function requestJson (connection, request) {
   const url = BASE_PATH + request.url
   const { status, headers, data } = await sendRequest(connection, { ...request, url })
+  // axios parses a JSON body under any Content-Type, and leaves any other body a string.
+  const isJson = typeof data !== 'string' || headers['content-type']?.includes('json')
 
   if (status < 300 && data === '') return null
-  if (status < 300 && headers['content-type']?.includes('json')) return data
+  if (status < 300 && isJson) return data
   if (status === 500 && data?.detail) {
     throw new ApiError({ code: 'internal_error', message: data.detail })
   }

@@ -89,3 +89,32 @@ test('omits the active recording of a radio channel', async () => {
   expect(await argus.client.listActiveRecordings()).toEqual([])
   expect(argus.state.activeRecordings).not.toEqual([])
 })
+
+test.each([
+  ['an empty 200', (request, response) => response.end()],
+  ['a 204', (request, response) => response.sendStatus(204)],
+  ['the body null', (request, response) => response.json(null)],
+  ['a 404', (request, response) => response.sendStatus(404)]
+])('reads %s as an unknown recording', async (name, respond) => {
+  argus.overrides.get('/Control/RecordingById/:id', respond)
+
+  await expect(argus.client.getRecording({ recordingId }))
+    .rejects.toThrow('This recording is no longer on the server')
+})
+
+test('treats a failed delete as done when the recording is gone', async () => {
+  argus.overrides.delete('/Control/RecordingById/:id', (request, response, next) => {
+    argus.state.recordings = []
+    next()
+  })
+
+  expect(await argus.client.deleteRecording({ recordingId })).toBeNull()
+})
+
+test('rejects a failed delete when the recording remains', async () => {
+  argus.overrides.delete('/Control/RecordingById/:id', (request, response) => {
+    response.status(500).json({ detail: 'The file is in use.' })
+  })
+
+  await expect(argus.client.deleteRecording({ recordingId })).rejects.toThrow('The file is in use.')
+})
