@@ -22,14 +22,14 @@ export async function listChannelGroups (database) {
   return rows
 }
 
-/** Returns what the imports match channels by. Hidden channels come last. */
+/** Returns what the imports match channels by, for hidden channels too. */
 export async function listStoredChannels (database) {
   const { rows } = await database.query(
     `SELECT id, display_name AS "displayName", number, stream_url AS "streamUrl",
        tvg_id AS "tvgId", tvg_name AS "tvgName", guide_shift_min AS "guideShiftMin",
        is_hidden AS "isHidden"
      FROM channels
-     ORDER BY is_hidden, playlist_index`
+     ORDER BY playlist_index`
   )
   return rows
 }

@@ -1,11 +1,8 @@
 import { SaxesParser } from 'saxes'
 
-import { SourceError } from '#server/imports/source-error.js'
-
-const NOT_XMLTV_MESSAGE = 'The file is not an XMLTV guide, plain or compressed with gzip.'
-// Real feeds have these faults, and none of them affects the structure of the document.
-const TOLERATED_ERROR_PATTERN =
-  /undefined entity|malformed character entity|disallowed character\.|at the start of the document|"]]>" is disallowed/
+import {
+  createFormatError, createSyntaxError, createUnexpectedEndError, isToleratedError
+} from './xmltv-errors.js'
 
 /**
  * @typedef {object} XmlElement
@@ -14,11 +11,6 @@ const TOLERATED_ERROR_PATTERN =
  * @property {string} text
  * @property {XmlElement[]} children
  */
-
-function assertRootName (name) {
-  if (name.toLowerCase() === 'html') throw new SourceError('The file is a web page, not a guide.')
-  if (name !== 'tv') throw new SourceError(NOT_XMLTV_MESSAGE)
-}
 
 /**
  * Parses XMLTV as a stream. For each chunk, yields the children of <tv> that end in it.
@@ -32,6 +24,7 @@ export async function * parseXmltvElements (textChunks) {
   const openElements = []
   const endedElements = []
   let hasRoot = false
+  let latestText = ''
 
   function appendText (text) {
     // <tv>, <channel> and <programme> have no text of their own.
@@ -42,7 +35,7 @@ export async function * parseXmltvElements (textChunks) {
   parser.on('text', appendText)
   parser.on('cdata', appendText)
   parser.on('opentag', ({ name, attributes }) => {
-    if (!hasRoot) assertRootName(name)
+    if (!hasRoot && name !== 'tv') throw createFormatError(latestText)
     hasRoot = true
     openElements.push({ name, attributes, text: '', children: [] })
   })
@@ -51,18 +44,16 @@ export async function * parseXmltvElements (textChunks) {
     if (openElements.length === 1) endedElements.push(element)
     else openElements.at(-1)?.children.push(element)
   })
-  parser.on('error', ({ message }) => {
-    if (TOLERATED_ERROR_PATTERN.test(message)) return
-    if (!hasRoot) throw new SourceError(NOT_XMLTV_MESSAGE)
-    const cause = message.replace(/^\d+:\d+: /, '')
-    throw new SourceError(`The file is not valid XML at line ${parser.line}: ${cause}`)
+  parser.on('error', (error) => {
+    if (isToleratedError(error)) return
+    throw hasRoot ? createSyntaxError(error, parser.line) : createFormatError(latestText)
   })
 
   for await (const chunk of textChunks) {
+    latestText = chunk.trim() || latestText
     parser.write(chunk)
     yield endedElements.splice(0)
   }
 
-  if (!hasRoot) throw new SourceError('The file is empty.')
-  if (openElements.length > 0) throw new SourceError('The file is incomplete: </tv> is missing.')
+  if (!hasRoot || openElements.length > 0) throw createUnexpectedEndError(latestText, parser.line)
 }

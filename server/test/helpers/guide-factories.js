@@ -4,6 +4,7 @@ import { addHours, addMinutes, startOfMinute } from 'date-fns'
 
 import { runInTransaction } from '#server/database.js'
 import { copyPrograms } from '#server/guide/copy-programs.js'
+import { normalizeTitle } from '#server/guide/normalize-title.js'
 import { createProgramId } from '#server/guide/program-id.js'
 
 /** Inserts a channel after the existing ones. The default URL is a closed loopback port. */

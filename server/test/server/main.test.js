@@ -1,0 +1,73 @@
+import assert from 'node:assert/strict'
+import { after, before, test } from 'node:test'
+
+import { spawnServer, startServerProcess } from '#test/helpers/server-process.js'
+import { getGuideStatus, serveSource, writeSources } from '#test/helpers/sources.js'
+import { createTestEnvironment } from '#test/helpers/test-server.js'
+import { waitUntil } from '#test/helpers/wait-until.js'
+
+let environment
+before(async () => { environment = await createTestEnvironment() })
+after(() => environment?.remove())
+
+async function startServer (testContext, variables) {
+  const server = await startServerProcess({ ...environment.variables, ...variables })
+  testContext.after(() => server.stop())
+  return server
+}
+
+async function readStartupFailure (variables) {
+  const { exitCode, logLines } = spawnServer({ ...environment.variables, ...variables })
+  assert.equal(await exitCode, 1)
+  assert.equal(logLines.length, 1, logLines.join('\n'))
+  return JSON.parse(logLines[0]).msg
+}
+
+test('imports the sources at start', async (t) => {
+  const { PLAYLIST_URL: playlistUrl, GUIDE_URL: guideUrl } = environment.variables
+  await writeSources({ playlistUrl, guideUrl })
+
+  const server = await startServer(t)
+
+  await waitUntil(async () => !(await getGuideStatus(server)).isImporting)
+  assert.equal((await getGuideStatus(server)).programCount, 1)
+})
+
+test('answers while the first import runs', async (t) => {
+  const server = await startServer(t, { PLAYLIST_URL: await serveSource(t, () => {}) })
+
+  assert.equal((await getGuideStatus(server)).isImporting, true)
+})
+
+for (const signal of ['SIGTERM', 'SIGINT']) {
+  test(`exits with code 0 on ${signal} during an import`, async (t) => {
+    const server = await startServer(t, { PLAYLIST_URL: await serveSource(t, () => {}) })
+
+    assert.equal(await server.stop(signal), 0)
+  })
+}
+
+test('exits with one message when a variable is missing', async () => {
+  assert.match(await readStartupFailure({ AUTH_PASSWORD: '' }), /AUTH_PASSWORD is required/)
+})
+
+test('exits with one message when PostgreSQL is unreachable', async () => {
+  const message = await readStartupFailure({ DATABASE_URL: 'postgresql://ann@127.0.0.1:1/tv' })
+
+  assert.match(message, /^Cannot reach PostgreSQL .* correct DATABASE_URL/)
+})
+
+test('exits with one message when the database does not exist', async () => {
+  const databaseUrl = new URL(environment.variables.DATABASE_URL)
+  databaseUrl.pathname += '_missing'
+
+  const message = await readStartupFailure({ DATABASE_URL: databaseUrl.href })
+
+  assert.match(message, /^Cannot use PostgreSQL .*_missing/)
+})
+
+test('exits with one message when the port is in use', async (t) => {
+  const { port } = new URL(await serveSource(t, () => {}))
+
+  assert.match(await readStartupFailure({ PORT: port }), /^Cannot listen .*EADDRINUSE/)
+})
