@@ -24,5 +24,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   label: { paddingTop: spacing.xxs },
   // With a large font scale the value no longer fits beside the label and wraps below it.
-  value: { flexGrow: 1, flexShrink: 1, flexBasis: 180 }
+  value: { flexGrow: 1, flexShrink: 1, flexBasis: 180, minWidth: 0 }
 })
