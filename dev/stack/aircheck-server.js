@@ -35,9 +35,10 @@ export async function startAircheckServer ({
     GUIDE_URL: `${tuner.origin}/guide.xml`,
     TUNER_COUNT: String(tunerCount),
     RECORDINGS_DIRECTORY: recordingsDirectory,
-    RECORDINGS_UNC_PATH: SHARE_UNC_PATH
+    RECORDINGS_UNC_PATH: SHARE_UNC_PATH,
+    LOG_LEVEL: process.env.LOG_LEVEL ?? 'error'
   })
-  const logger = createLogger({ level: 'warn' })
+  const logger = createLogger({ level: config.logLevel })
   const services = await startServices({ config, logger, timeouts })
   await services.importer.runImport()
 
