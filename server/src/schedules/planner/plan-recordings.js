@@ -1,0 +1,130 @@
+import { collectAirings } from './airings.js'
+import { assignPadding } from './padding.js'
+import { createTunerTimeline } from './tuner-timeline.js'
+
+/**
+ * Decides which airings record and when. A pure function.
+ *
+ * An entry has the fields of `UpcomingRecording`, with Dates, and:
+ * - `recordStart`, `recordStop`: the times with the padding that the tuners allow
+ * - `scheduleIds`: every matching schedule; `scheduleId` owns the recording
+ * - `guideProgramId`: differs from `programId` once the guide has moved an active recording
+ * - `episodeKey`
+ *
+ * @param {object} inputs
+ * @param {object[]} inputs.schedules Results of `matchSchedule`, oldest first.
+ * @param {object[]} inputs.activeRecordings
+ * @param {{ programId: string, episodeKey: ?string, status: string }[]} inputs.history
+ * @param {Set<string>} inputs.cancelledProgramIds
+ * @param {number} inputs.tunerCount
+ * @param {Date} inputs.now
+ * @returns {object[]} Entries by start.
+ */
+export function planRecordings (inputs) {
+  const nowMs = inputs.now.getTime()
+  const timeline = createTunerTimeline(inputs.tunerCount)
+  const decisions = collectAirings({ ...inputs, nowMs })
+    .sort(comparePrecedence)
+    .map((airing) => ({ airing, entry: createEntry(airing), interval: getInterval(airing, nowMs) }))
+
+  assignStatuses(decisions, { ...inputs, timeline })
+  assignPadding(decisions.filter(({ entry }) => willRecord(entry)), { timeline, nowMs })
+
+  return decisions
+    .sort((left, right) => left.airing.startMs - right.airing.startMs)
+    .map(({ entry }) => entry)
+}
+
+/** @param {{ status: string }} entry */
+export function willRecord ({ status }) {
+  return status === 'scheduled' || status === 'recording'
+}
+
+// The remainder of a program never displaces a whole one, nor a newer schedule an older one of
+// the same priority.
+function comparePrecedence (left, right) {
+  return Number(left.recording === null) - Number(right.recording === null) ||
+    Number(left.missesStart) - Number(right.missesStart) ||
+    right.priorityRank - left.priorityRank ||
+    left.scheduleIndex - right.scheduleIndex ||
+    left.startMs - right.startMs ||
+    (left.program.id < right.program.id ? -1 : 1)
+}
+
+function createEntry ({ program, guideProgramId, ownerScheduleId, scheduleIds, stop }) {
+  return {
+    programId: program.id,
+    guideProgramId,
+    scheduleId: ownerScheduleId,
+    scheduleIds,
+    channelId: program.channelId,
+    title: program.title,
+    episodeTitle: program.episodeTitle,
+    seasonNumber: program.seasonNumber,
+    episodeNumber: program.episodeNumber,
+    episodeKey: program.episodeKey,
+    start: program.start,
+    stop,
+    recordStart: program.start,
+    recordStop: stop,
+    status: 'scheduled',
+    conflictingProgramIds: [],
+    replacementProgramId: null
+  }
+}
+
+// The time for which the airing still needs a tuner, without padding.
+function getInterval ({ program, recording, startMs, stop }, nowMs) {
+  return {
+    programId: program.id,
+    channelId: program.channelId,
+    startMs: recording ? nowMs : Math.max(startMs, nowMs),
+    stopMs: Math.max(stop.getTime(), recording?.extendedStop?.getTime() ?? 0, nowMs)
+  }
+}
+
+function assignStatuses (decisions, { history, cancelledProgramIds, timeline }) {
+  const recordedEpisodeKeys = new Set(
+    history.filter(({ status }) => status === 'complete').map(({ episodeKey }) => episodeKey)
+  )
+  const programIdsByEpisodeKey = new Map()
+
+  function isDuplicate ({ program: { episodeKey }, skipsDuplicates, wasRequestedOnAir }) {
+    if (episodeKey === null || !skipsDuplicates) return false
+    if (recordedEpisodeKeys.has(episodeKey)) return true
+    return programIdsByEpisodeKey.has(episodeKey) && !wasRequestedOnAir
+  }
+
+  for (const { airing, entry, interval } of decisions) {
+    if (cancelledProgramIds.has(entry.programId) || cancelledProgramIds.has(entry.guideProgramId)) {
+      entry.status = 'cancelled'
+    } else if (airing.recording) {
+      entry.status = 'recording'
+    } else if (isDuplicate(airing)) {
+      entry.status = 'duplicate'
+    } else {
+      entry.conflictingProgramIds = listProgramIds(timeline.findBusyPeriods(interval))
+      if (entry.conflictingProgramIds.length > 0) entry.status = 'conflict'
+    }
+    if (!willRecord(entry)) continue
+
+    timeline.addReservation(interval)
+    if (entry.episodeKey !== null && !airing.missesStart) {
+      programIdsByEpisodeKey.set(entry.episodeKey, entry.programId)
+    }
+  }
+
+  for (const { entry } of decisions) {
+    if (entry.status === 'conflict' || entry.status === 'duplicate') {
+      entry.replacementProgramId = programIdsByEpisodeKey.get(entry.episodeKey) ?? null
+    }
+  }
+}
+
+function listProgramIds (busyPeriods) {
+  const programIds = new Set()
+  for (const period of busyPeriods) {
+    for (const programId of period.programIds) programIds.add(programId)
+  }
+  return [...programIds]
+}

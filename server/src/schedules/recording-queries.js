@@ -1,0 +1,58 @@
+/** Lists the recordings in progress, each with the program as it was when recording began. */
+export async function listActiveRecordings (database) {
+  const { rows } = await database.query(
+    `SELECT schedule_id AS "scheduleId", start_at AS "recordingStart",
+            extended_stop_at AS "extendedStop", program_id AS id, channel_id AS "channelId", title,
+            episode_title AS "episodeTitle", season_number AS "seasonNumber",
+            episode_number AS "episodeNumber", episode_key AS "episodeKey",
+            program_start_at AS start, program_stop_at AS stop
+     FROM recordings WHERE status = 'recording'`
+  )
+  return rows.map(({ scheduleId, recordingStart, extendedStop, ...program }) => (
+    { scheduleId, start: recordingStart, extendedStop, program }
+  ))
+}
+
+export async function listHistory (database) {
+  const { rows } = await database.query(
+    'SELECT program_id AS "programId", episode_key AS "episodeKey", status FROM recording_history'
+  )
+  return rows
+}
+
+/** Lets an airing that was stopped or that failed record again while it is still on air. */
+export async function deleteIncompleteHistory (database, programId) {
+  await database.query(
+    "DELETE FROM recording_history WHERE program_id = $1 AND status <> 'complete'",
+    [programId]
+  )
+}
+
+/**
+ * Lists the ended recordings that the keep policies of `schedules` no longer keep. `lastN` counts
+ * only complete recordings, so a partial or failed one never displaces a complete one.
+ */
+export async function listExpiredRecordingIds (database, schedules) {
+  const policies = schedules
+    .filter(({ keepPolicy }) => keepPolicy !== 'all')
+    .map(({ id, keepPolicy, keepValue }) => ({ id, policy: keepPolicy, value: keepValue }))
+  const { rows } = await database.query(
+    `WITH ended_recordings AS (
+       SELECT recordings.id, stop_at, policy, value,
+              count(*) FILTER (WHERE status = 'complete') OVER newer AS newer_complete_count
+       FROM recordings
+       JOIN json_to_recordset($1) AS policies (id text, policy text, value integer)
+         ON policies.id = schedule_id
+       WHERE status <> 'recording'
+       WINDOW newer AS (
+         PARTITION BY schedule_id ORDER BY start_at DESC, recordings.id
+         ROWS BETWEEN UNBOUNDED PRECEDING AND 1 PRECEDING
+       )
+     )
+     SELECT id FROM ended_recordings
+     WHERE (policy = 'lastN' AND newer_complete_count >= value)
+        OR (policy = 'days' AND stop_at < now() - make_interval(days => value))`,
+    [JSON.stringify(policies)]
+  )
+  return rows.map(({ id }) => id)
+}

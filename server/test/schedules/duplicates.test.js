@@ -1,0 +1,93 @@
+import assert from 'node:assert/strict'
+import { test } from 'node:test'
+
+import {
+  buildActiveRecording, buildProgram, createDate, createPlan, findEntry, listStatuses
+} from '#test/helpers/planner.js'
+import { buildOnceSchedule, buildSchedule } from '#test/helpers/schedules.js'
+
+const premiere = buildProgram({ episodeKey: 's1e1' })
+const repeat = buildProgram({ episodeKey: 's1e1', start: createDate('20:00', 2) })
+const programs = [premiere, repeat]
+
+test('five daily airings that identify no episode give five recordings', () => {
+  const bulletins = [0, 1, 2, 3, 4].map((day) => buildProgram({ start: createDate('20:00', day) }))
+  const history = [{ programId: 'yesterday', episodeKey: null, status: 'complete' }]
+
+  const plan = createPlan({ schedules: [buildSchedule()], programs: bulletins, history })
+
+  assert.deepEqual(listStatuses(plan, bulletins), Array(5).fill('scheduled'))
+})
+
+test('the second airing of an episode is a duplicate of the first', () => {
+  const plan = createPlan({ schedules: [buildSchedule()], programs })
+
+  assert.deepEqual(listStatuses(plan, programs), ['scheduled', 'duplicate'])
+  assert.equal(findEntry(plan, repeat).replacementProgramId, premiere.id)
+})
+
+test('an episode on two channels records once under an any-channel rule', () => {
+  const simulcast = buildProgram({ episodeKey: 's1e1', channelId: 'two' })
+
+  const plan = createPlan({ schedules: [buildSchedule()], programs: [premiere, simulcast] })
+
+  assert.deepEqual(plan.map(({ status }) => status).sort(), ['duplicate', 'scheduled'])
+})
+
+test('every airing records when skipDuplicates is off', () => {
+  const plan = createPlan({ schedules: [buildSchedule({ skipDuplicates: false })], programs })
+
+  assert.deepEqual(listStatuses(plan, programs), ['scheduled', 'scheduled'])
+})
+
+const HISTORY_CASES = { complete: 'duplicate', partial: 'scheduled', failed: 'scheduled' }
+
+for (const [status, expectedStatus] of Object.entries(HISTORY_CASES)) {
+  test(`a repeat is ${expectedStatus} after a ${status} recording`, () => {
+    const history = [{ programId: premiere.id, episodeKey: 's1e1', status }]
+
+    const plan = createPlan({ schedules: [buildSchedule()], programs, history })
+
+    assert.deepEqual(listStatuses(plan, programs), [null, expectedStatus])
+  })
+}
+
+test('a once schedule records an episode that was recorded before', () => {
+  const history = [{ programId: premiere.id, episodeKey: 's1e1', status: 'complete' }]
+
+  const plan = createPlan({ schedules: [buildOnceSchedule(repeat)], programs, history })
+
+  assert.equal(findEntry(plan, repeat).status, 'scheduled')
+})
+
+test('the repeat records when the first airing is cancelled', () => {
+  const cancelledProgramIds = new Set([premiere.id])
+
+  const plan = createPlan({ schedules: [buildSchedule()], programs, cancelledProgramIds })
+
+  assert.deepEqual(listStatuses(plan, programs), ['cancelled', 'scheduled'])
+})
+
+test('a whole repeat replaces the remainder of an airing whose start was missed', () => {
+  const plan = createPlan({ schedules: [buildSchedule()], programs, now: createDate('20:30') })
+
+  assert.deepEqual(listStatuses(plan, programs), ['duplicate', 'scheduled'])
+})
+
+test('a series created during an airing records its remainder and the whole repeat', () => {
+  const now = createDate('20:30')
+
+  const plan = createPlan({ schedules: [buildSchedule({ lastModified: now })], programs, now })
+
+  assert.deepEqual(listStatuses(plan, programs), ['scheduled', 'scheduled'])
+})
+
+test('an active recording that missed the start does not make the repeat a duplicate', () => {
+  const schedule = buildSchedule()
+  const now = createDate('20:30')
+  const activeRecordings = [buildActiveRecording({ program: premiere, schedule, start: now })]
+
+  const plan = createPlan({ schedules: [schedule], programs, activeRecordings, now })
+
+  assert.deepEqual(listStatuses(plan, programs), ['recording', 'scheduled'])
+})
