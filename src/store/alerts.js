@@ -42,7 +42,9 @@ export function setAlertEnabled ({ preference, isEnabled }) {
   return async (dispatch, getState, { deviceAdapters: { notifications } }) => {
     const changes = { [preference]: isEnabled }
     if (isEnabled) {
-      dispatch(alertsSlice.actions.permissionRead(await notifications.requestPermission()))
+      const isGranted = await notifications.hasPermission() ||
+        await notifications.requestPermission()
+      dispatch(alertsSlice.actions.permissionRead(isGranted))
       changes.hasRequestedNotifications = true
     }
     await dispatch(updatePreferences(changes))

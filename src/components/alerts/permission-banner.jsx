@@ -12,7 +12,7 @@ export function PermissionBanner () {
       <Banner
         icon='bell-off-outline'
         title='Notifications are off'
-        message='Allow them in system settings to get alerts'
+        message='Allow them in system settings'
         actionLabel='Turn on'
         onAction={() => notifications.openSettings()}
       />

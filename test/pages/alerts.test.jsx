@@ -1,0 +1,121 @@
+import { act, screen } from '@testing-library/react-native'
+import { minutesToMilliseconds } from 'date-fns'
+import { AppState } from 'react-native'
+
+import { paths } from '#app/navigation/paths.js'
+import { createStandInAdapters } from '#dev/stand-ins/stand-in-adapters.js'
+import { advanceTime, renderApp } from '#test/helpers/render-app.jsx'
+
+const ENABLED_PREFERENCES = { alertStart: true, hasRequestedNotifications: true, pollMinutes: 5 }
+
+beforeEach(() => {
+  AppState.currentState = 'active'
+  AppState.addEventListener.mockClear()
+})
+
+function setAppState (appState) {
+  return act(async () => {
+    AppState.currentState = appState
+    for (const [, listener] of AppState.addEventListener.mock.calls) listener(appState)
+  })
+}
+
+async function renderSettings ({ preferences, ...permission } = {}) {
+  const deviceAdapters = createStandInAdapters()
+  Object.assign(deviceAdapters.notifications, permission)
+  const app = await renderApp({ path: paths.settings, settings: { preferences }, deviceAdapters })
+  // In Settings, only the alert poll lists the schedules.
+  const getPollCount = () => app.client.listSchedules.mock.calls.length
+  return { ...app, ...deviceAdapters, getPollCount }
+}
+
+const getStartSwitch = () => screen.getByRole('switch', { name: 'Recording starts' })
+
+test('does not warn about a permission that was never requested', async () => {
+  await renderSettings({ isPermissionGranted: false })
+
+  expect(getStartSwitch()).not.toBeChecked()
+  expect(screen.queryByText('Notifications are off')).toBeNull()
+})
+
+test('turning an alert on requests the permission and starts polling', async () => {
+  const { user, backgroundPolling, getPollCount } =
+    await renderSettings({ isPermissionGranted: false, grantsOnRequest: true })
+
+  await user.press(getStartSwitch())
+
+  expect(backgroundPolling.activeOptions).toEqual({ intervalMinutes: 5 })
+  expect(getPollCount()).toBe(1)
+})
+
+test('a refused permission shows a link to the system settings', async () => {
+  const { user, notifications } = await renderSettings({ isPermissionGranted: false })
+  await user.press(getStartSwitch())
+
+  await user.press(screen.getByRole('button', { name: 'Turn on' }))
+
+  expect(screen.getByText('Notifications are off')).toBeOnTheScreen()
+  expect(notifications.settingsOpenCount).toBe(1)
+})
+
+test('polling stops when the permission is revoked', async () => {
+  const { notifications, backgroundPolling, getPollCount } =
+    await renderSettings({ preferences: ENABLED_PREFERENCES })
+
+  await setAppState('background')
+  notifications.isPermissionGranted = false
+  await setAppState('active')
+  await advanceTime(minutesToMilliseconds(5))
+
+  expect(backgroundPolling.activeOptions).toBeNull()
+  expect(getPollCount()).toBe(1)
+})
+
+test('polling resumes on return from the system settings', async () => {
+  const { notifications, backgroundPolling } =
+    await renderSettings({ preferences: ENABLED_PREFERENCES, isPermissionGranted: false })
+
+  await setAppState('background')
+  notifications.isPermissionGranted = true
+  await setAppState('active')
+
+  expect(backgroundPolling.activeOptions).toEqual({ intervalMinutes: 5 })
+  expect(screen.queryByText('Notifications are off')).toBeNull()
+})
+
+test('polling stops when the last alert is turned off', async () => {
+  const { user, backgroundPolling } = await renderSettings({ preferences: ENABLED_PREFERENCES })
+
+  await user.press(getStartSwitch())
+
+  expect(backgroundPolling.activeOptions).toBeNull()
+})
+
+test('polls at the chosen interval', async () => {
+  const { user, getPollCount } = await renderSettings({ preferences: ENABLED_PREFERENCES })
+  await user.press(screen.getByRole('button', { name: 'Check every: 5 min' }))
+  await user.press(screen.getByRole('menuitem', { name: '2 min' }))
+  const initialPollCount = getPollCount()
+
+  await advanceTime(minutesToMilliseconds(6))
+
+  expect(getPollCount() - initialPollCount).toBe(3)
+})
+
+test('a press on an alert opens its page', async () => {
+  const { notifications, getPathname } = await renderSettings()
+
+  await act(async () => notifications.pressNotification({ path: paths.recordings }))
+
+  expect(getPathname()).toBe(paths.recordings)
+})
+
+test('a toggle that cannot be saved stays off and says so', async () => {
+  const { user, keyValueStorage } = await renderSettings()
+  jest.spyOn(keyValueStorage, 'setItem').mockRejectedValue(new Error('Disk full'))
+
+  await user.press(getStartSwitch())
+
+  expect(getStartSwitch()).not.toBeChecked()
+  expect(screen.getByText('The setting was not saved. Try again.')).toBeOnTheScreen()
+})
