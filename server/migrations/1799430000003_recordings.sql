@@ -42,3 +42,9 @@ CREATE TABLE recording_history (
   status text NOT NULL CHECK (status IN ('complete', 'partial', 'failed')),
   ended_at timestamptz NOT NULL
 );
+
+-- The next entries of the latest plan. At start, they show what was missed during the downtime.
+CREATE TABLE plan_snapshot (
+  entries jsonb NOT NULL
+);
+INSERT INTO plan_snapshot VALUES ('[]');

@@ -1,7 +1,7 @@
 import { PassThrough } from 'node:stream'
 
 import { SERVER_FAILURES } from './gap-reasons.js'
-import { appendGap } from './gaps.js'
+import { appendGap, hasClockJumped } from './gaps.js'
 
 // About 35 s of HD video, which covers a disk that has to spin up.
 const MAX_BUFFER_BYTES = 64 * 1024 * 1024
@@ -10,7 +10,7 @@ const MAX_BUFFER_BYTES = 64 * 1024 * 1024
  * Buffers a tuner's packets in `output`, and notes on `recording` the intervals without packets.
  * Calls `onChange` after each change to `recording` that has to survive a restart.
  */
-export function createCapture ({ recording, tunerPool, onChange }) {
+export function createCapture ({ recording, tunerPool, timeouts, onChange }) {
   const output = new PassThrough({ writableHighWaterMark: MAX_BUFFER_BYTES })
   /** @type {'tuning' | 'receiving' | 'interrupted' | 'closed'} */
   let state = 'tuning'
@@ -34,10 +34,17 @@ export function createCapture ({ recording, tunerPool, onChange }) {
       beginGap(SERVER_FAILURES.diskSlow)
       return
     }
-    if (state !== 'receiving') endGap()
-    recording.lastPacketAtMs = Date.now()
+    if (state === 'receiving') advanceRecordedTime()
+    else endGap()
     recording.fileSizeBytes += packets.length
     output.write(packets)
+  }
+
+  function advanceRecordedTime () {
+    if (hasClockJumped(recording.recordedUntilMs, timeouts)) {
+      appendGap(recording, { reason: SERVER_FAILURES.notRunning })
+    }
+    recording.recordedUntilMs = Date.now()
   }
 
   function beginGap (reason) {
@@ -48,6 +55,7 @@ export function createCapture ({ recording, tunerPool, onChange }) {
   function endGap () {
     appendGap(recording, { reason: interruptionReason })
     if (recording.fileSizeBytes === 0) recording.start = new Date()
+    recording.recordedUntilMs = Date.now()
     state = 'receiving'
     interruptionReason = null
     onChange()
@@ -56,7 +64,8 @@ export function createCapture ({ recording, tunerPool, onChange }) {
   /** Releases the tuner and ends `output`. `reason` explains an end before `recording.stop`. */
   function close (reason) {
     if (state === 'closed') return
-    if (state !== 'receiving') appendGap(recording, { reason: interruptionReason })
+    if (state === 'receiving') advanceRecordedTime()
+    else appendGap(recording, { reason: interruptionReason })
     if (reason) appendGap(recording, { reason, stopMs: recording.stop.getTime() })
     state = 'closed'
     lease?.release()

@@ -1,3 +1,12 @@
+// Longer than the source timeout, so a running server never goes this long without an event.
+const CLOCK_JUMP_THRESHOLD_MS = 30_000
+
+/** Tells whether the machine slept, or its clock was set forward, since `lastEventTime`. */
+export function hasClockJumped (lastEventTime, timeouts = {}) {
+  const { clockJumpThresholdMs = CLOCK_JUMP_THRESHOLD_MS } = timeouts
+  return Date.now() - lastEventTime > clockJumpThresholdMs
+}
+
 /**
  * Appends to `recording.gaps` the interval from its last packet or gap until `stopMs`.
  * @param {object} recording
@@ -6,7 +15,7 @@
 export function appendGap (recording, { reason, stopMs = Date.now() }) {
   const startMs = Math.max(
     Math.min(recording.start, recording.programStart),
-    recording.lastPacketAtMs ?? 0,
+    recording.recordedUntilMs ?? 0,
     recording.gaps.at(-1)?.stopMs ?? 0
   )
   recording.gaps.push({ startMs, stopMs, reason })

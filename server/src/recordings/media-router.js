@@ -36,6 +36,12 @@ export function createMediaRouter ({ database, config, recorder }) {
     response.sendFile(thumbnailPath, { root: recordingsDirectory, headers })
   })
 
+  // A player that seeks past the end needs the status 416 and the file's length, not a problem.
+  router.use((error, request, response, next) => {
+    if (error.status === 416) response.status(416).set(error.headers).end()
+    else next(error)
+  })
+
   function isBeingWritten (recordingId) {
     return recorder.findSession(recordingId)?.recording.status === 'recording'
   }

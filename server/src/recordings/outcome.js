@@ -7,43 +7,53 @@ const GAP_TOLERANCE_MS = 10_000
 
 /**
  * Derives the final status of a recording from its gaps. Gaps in the padding do not count.
- * - `complete`: at most `gapToleranceMs` of the program is missing.
+ * - `complete`: at most `GAP_TOLERANCE_MS` of the program is missing.
  * - `failed`: a fault left nothing of the program.
  * - `partial`: anything else, including a recording that the user started late or stopped.
  * @returns {{ status: string, failureReason: string | null }}
  */
-export function determineOutcome (recording, { gapToleranceMs = GAP_TOLERANCE_MS } = {}) {
-  const { programStart, programStop, extendedStop, gaps, fileSizeBytes } = recording
-  const losses = sumLossesByReason(recording)
+export function determineOutcome (recording) {
+  const { programStart, programStop, extendedStop, fileSizeBytes } = recording
+  const losses = listLosses(recording)
   const missingMs = losses.reduce((sum, loss) => sum + loss.missingMs, 0)
 
   if (fileSizeBytes === 0 || missingMs >= (extendedStop ?? programStop) - programStart) {
-    const reasons = gaps.map((gap) => gap.reason).filter(Boolean)
-    const reason = reasons.findLast(isFault) ?? gaps.at(-1)?.reason ?? SOURCE_FAILURES.silent
+    const reason = explainTotalLoss({ losses, lastGap: recording.gaps.at(-1) })
     return { status: isFault(reason) ? 'failed' : 'partial', failureReason: `${reason}.` }
   }
-  if (missingMs <= gapToleranceMs) return { status: 'complete', failureReason: null }
-
-  const sentences = losses
-    .filter((loss, index) => index === 0 || loss.missingMs > gapToleranceMs)
-    .map((loss) => `${loss.reason} (${formatDuration(loss.missingMs)} missing).`)
-  return { status: 'partial', failureReason: sentences.join(' ') }
+  if (missingMs <= GAP_TOLERANCE_MS) return { status: 'complete', failureReason: null }
+  return { status: 'partial', failureReason: describeLosses(losses) }
 }
 
-/** Returns the program time that each reason cost, largest first. */
-function sumLossesByReason ({ programStart, programStop, extendedStop, gaps }) {
-  const missingMsByReason = new Map()
-  for (const gap of gaps) {
-    const reason = gap.reason ?? SOURCE_FAILURES.silent
+/** Returns the reason and the lost program time of each gap that overlaps the program. */
+function listLosses ({ programStart, programStop, extendedStop, gaps }) {
+  const losses = gaps.map(({ startMs, stopMs, reason }) => {
     // A user who stops during an extension has withdrawn the rest of it.
     const requiredStop = isFault(reason) ? extendedStop ?? programStop : programStop
-    const missingMs = Math.min(gap.stopMs, requiredStop) - Math.max(gap.startMs, programStart)
-    if (missingMs <= 0) continue
-    missingMsByReason.set(reason, (missingMsByReason.get(reason) ?? 0) + missingMs)
+    return { reason, missingMs: Math.min(stopMs, requiredStop) - Math.max(startMs, programStart) }
+  })
+  return losses.filter(({ missingMs }) => missingMs > 0)
+}
+
+function explainTotalLoss ({ losses, lastGap }) {
+  if (lastGap.reason && isFault(lastGap.reason)) return lastGap.reason
+  const faultLoss = losses.findLast(({ reason }) => reason && isFault(reason))
+  return faultLoss?.reason ?? lastGap.reason ?? SOURCE_FAILURES.silent
+}
+
+/** Returns one sentence per reason, the largest loss first. */
+function describeLosses (losses) {
+  const missingMsByReason = new Map()
+  for (const loss of losses) {
+    const reason = loss.reason ?? SOURCE_FAILURES.silent
+    missingMsByReason.set(reason, (missingMsByReason.get(reason) ?? 0) + loss.missingMs)
   }
   return [...missingMsByReason]
     .map(([reason, missingMs]) => ({ reason, missingMs }))
     .sort((first, second) => second.missingMs - first.missingMs)
+    .filter(({ missingMs }, index) => index === 0 || missingMs > GAP_TOLERANCE_MS)
+    .map(({ reason, missingMs }) => `${reason} (${formatDuration(missingMs)} missing).`)
+    .join(' ')
 }
 
 function formatDuration (durationMs) {

@@ -1,89 +1,77 @@
-import pLimit from 'p-limit'
-
+import { applyPlanEntry } from './apply-plan-entry.js'
 import { createChannelCache } from './channel-cache.js'
-import { applyPlanEntry, isDue } from './follow-plan.js'
 import { SERVER_FAILURES, USER_REASONS } from './gap-reasons.js'
-import { startRecordingSession } from './recording-session.js'
+import { hasClockJumped } from './gaps.js'
+import { listMissedEntries, savePlanSnapshot } from './plan-snapshot.js'
 import { createRecordingState, restoreRecordingStates } from './recording-state.js'
 import { createRetryQueue } from './retry-queue.js'
-import { createThumbnail } from './thumbnail.js'
+import { createSessionRegistry } from './session-registry.js'
 
-// Polling the wall clock, unlike one long timer, stays correct across a clock change or a suspend.
+// Polling the wall clock, unlike one long timer, stays correct when the clock jumps.
 const RECONCILE_INTERVAL_MS = 250
 
 /** Creates the service that keeps one recording session running for each due entry of the plan. */
 export function createRecorder (services) {
   const { database, config, logger, planStore, timeouts } = services
-  const sessionsByProgramId = new Map()
-  const channelCache = createChannelCache(services)
   const shutdownController = new AbortController()
   const shutdownSignal = shutdownController.signal
-  const enqueueRefresh = createRetryQueue({ logger, timeouts, signal: shutdownSignal })
-  const enqueueThumbnail = pLimit(1)
-  const pendingTasks = new Set()
+  const registry = createSessionRegistry({ services, shutdownSignal })
+  const channelCache = createChannelCache(services)
+  const enqueue = createRetryQueue({ logger, timeouts, signal: shutdownSignal })
+  let latestPlanChange = null
   let reconcileTimer = null
+  let reconciledAt = null
 
-  /** Resumes the interrupted recordings. `planStore` must hold a plan by now. */
+  /** Resumes the interrupted recordings and reports the missed ones. Requires a loaded plan. */
   async function start () {
     const interruptedRecordings = await restoreRecordingStates({ database, config })
+    const missedEntries = await listMissedEntries(database)
     planStore.subscribe(() => {
-      if (!shutdownSignal.aborted) trackTask(enqueueRefresh(channelCache.refresh))
+      if (!shutdownSignal.aborted) latestPlanChange = enqueue(handlePlanChange)
     })
-    await channelCache.refresh()
+    await handlePlanChange()
 
-    for (const recording of interruptedRecordings) trackTask(runSession(recording))
-    reconcileSessions(SERVER_FAILURES.notRunning)
-    reconcileTimer = setInterval(reconcileSessions, RECONCILE_INTERVAL_MS, USER_REASONS.startedLate)
+    for (const recording of interruptedRecordings) registry.startSession(recording)
+    for (const entry of missedEntries) startRecording(entry)
+    reconcileSessions()
+    reconcileTimer = setInterval(reconcileSessions, RECONCILE_INTERVAL_MS)
+  }
+
+  async function handlePlanChange () {
+    await channelCache.refresh()
+    await savePlanSnapshot(database, planStore.getPlan())
   }
 
   // Sessions end before others tune, so that consecutive recordings can use the same tuner.
-  function reconcileSessions (lateStartReason) {
+  function reconcileSessions () {
     const now = new Date()
-    for (const [programId, session] of sessionsByProgramId) {
-      applyPlanEntry({ session, entry: planStore.findEntry(programId), now })
+    for (const session of registry.listSessions()) {
+      applyPlanEntry({ session, entry: planStore.findEntry(session.recording.programId), now })
     }
     for (const entry of planStore.getPlan()) {
-      if (!isDue(entry, now) || sessionsByProgramId.has(entry.programId)) continue
-      trackTask(runSession(createRecordingState({ entry, lateStartReason })))
+      const isDue = entry.status === 'scheduled' && entry.recordStart <= now
+      if (isDue && !registry.hasProgram(entry.programId)) startRecording(entry)
     }
-    for (const { recording, capture } of sessionsByProgramId.values()) {
+    for (const { recording, capture } of registry.listSessions()) {
       const channel = channelCache.findChannel(recording.channelId)
       if (channel) capture.tuneChannel(channel)
     }
+    reconciledAt = now
   }
 
-  async function runSession (recording) {
-    const session = startRecordingSession({ recording, services, shutdownSignal })
-    sessionsByProgramId.set(recording.programId, session)
-    await session.finished
-    sessionsByProgramId.delete(recording.programId)
-
-    if (recording.status === 'complete' || recording.status === 'partial') {
-      await enqueueThumbnail(() => createThumbnail({ database, config, recording }))
-    }
-  }
-
-  function trackTask (promise) {
-    const task = promise
-      .catch((error) => logger.error({ err: error }, 'Recorder task failed'))
-      .finally(() => pendingTasks.delete(task))
-    pendingTasks.add(task)
-  }
-
-  function listSessions () {
-    return [...sessionsByProgramId.values()]
-  }
-
-  function findSession (recordingId) {
-    return listSessions().find(({ recording }) => recording.id === recordingId)
+  function startRecording (entry) {
+    const wasRunning = reconciledAt !== null && !hasClockJumped(reconciledAt, timeouts)
+    const lateStartReason = wasRunning ? USER_REASONS.startedLate : SERVER_FAILURES.notRunning
+    const { capture } = registry.startSession(createRecordingState({ entry, lateStartReason }))
+    // A program that is already over gets a session only to be listed as failed.
+    if (entry.stop <= new Date()) capture.close()
   }
 
   async function stop () {
     clearInterval(reconcileTimer)
     shutdownController.abort()
-    for (const session of sessionsByProgramId.values()) session.suspend()
-    await Promise.all(pendingTasks)
+    await Promise.all([registry.suspendSessions(), latestPlanChange])
   }
 
-  return { start, stop, listSessions, findSession }
+  return { start, stop, findSession: registry.findSession }
 }

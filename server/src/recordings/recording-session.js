@@ -17,7 +17,7 @@ export function startRecordingSession ({ recording, services, shutdownSignal }) 
   const { recordingsDirectory } = config
   const logger = services.logger.child({ recordingId: recording.id, title: recording.title })
   const enqueue = createRetryQueue({ logger, timeouts, signal: shutdownSignal })
-  const capture = createCapture({ recording, tunerPool, onChange: saveState })
+  const capture = createCapture({ recording, tunerPool, timeouts, onChange: saveState })
   let isSuspended = false
 
   function saveState () {
@@ -42,8 +42,8 @@ export function startRecordingSession ({ recording, services, shutdownSignal }) 
     if (isSuspended) return saveState()
 
     await inspectFile()
-    const outcome = determineOutcome(recording, timeouts)
-    const stopMs = recording.lastPacketAtMs ?? Math.min(Date.now(), recording.stop)
+    const outcome = determineOutcome(recording)
+    const stopMs = Math.min(recording.recordedUntilMs ?? Date.now(), recording.stop)
     Object.assign(recording, outcome, { stop: new Date(stopMs) })
     logger.info(outcome, 'Recording ended')
     await saveAndReplan()
@@ -54,7 +54,7 @@ export function startRecordingSession ({ recording, services, shutdownSignal }) 
     const { relativePath } = recording
     const stats = await statRecordingFile(recordingsDirectory, relativePath)
     recording.fileSizeBytes = stats?.size ?? 0
-    if (stats?.size !== 0) return
+    if (!relativePath || recording.fileSizeBytes > 0) return
 
     recording.relativePath = null
     await deleteRecordingFiles(recordingsDirectory, relativePath)

@@ -10,6 +10,7 @@ import { statRecordingFile } from './recording-files.js'
  * `lateStartReason` explains the part of the program that has already aired, if any.
  */
 export function createRecordingState ({ entry, lateStartReason }) {
+  const now = new Date()
   const recording = {
     id: randomUUID(),
     programId: entry.programId,
@@ -22,7 +23,7 @@ export function createRecordingState ({ entry, lateStartReason }) {
     episodeKey: entry.episodeKey,
     programStart: entry.start,
     programStop: entry.stop,
-    start: new Date(),
+    start: now < entry.stop ? now : entry.start,
     stop: entry.recordStop,
     extendedStop: null,
     tunedAt: null,
@@ -31,7 +32,7 @@ export function createRecordingState ({ entry, lateStartReason }) {
     gaps: [],
     relativePath: null,
     fileSizeBytes: 0,
-    lastPacketAtMs: null
+    recordedUntilMs: null
   }
   appendGap(recording, { reason: lateStartReason })
   return recording
@@ -43,7 +44,7 @@ export async function restoreRecordingStates ({ database, config }) {
   for (const recording of recordings) {
     const stats = await statRecordingFile(config.recordingsDirectory, recording.relativePath)
     recording.fileSizeBytes = stats?.size ?? 0
-    recording.lastPacketAtMs = recording.fileSizeBytes > 0 ? stats.mtime.getTime() : null
+    recording.recordedUntilMs = recording.fileSizeBytes > 0 ? stats.mtime.getTime() : null
     appendGap(recording, { reason: SERVER_FAILURES.notRunning })
   }
   return recordings

@@ -4,11 +4,6 @@ import { willRecord } from '#server/schedules/planner/plan-recordings.js'
 
 import { USER_REASONS } from './gap-reasons.js'
 
-/** Tells whether a recording of `entry` should start. Padding alone is not recorded. */
-export function isDue (entry, now) {
-  return willRecord(entry) && entry.recordStart <= now && now < entry.stop && now < entry.recordStop
-}
-
 /** Applies the times of `entry` to a session, and ends the session if it is over or cancelled. */
 export function applyPlanEntry ({ session, entry, now }) {
   const { recording, capture } = session
