@@ -1,0 +1,150 @@
+import assert from 'node:assert/strict'
+import { writeFile } from 'node:fs/promises'
+import path from 'node:path'
+import { test } from 'node:test'
+
+import { readSource } from '#server/tuners/read-source.js'
+import { SOURCE_FAILURES } from '#server/tuners/source-failures.js'
+import { insertChannel } from '#test/helpers/guide-factories.js'
+import { startHlsSource } from '#test/helpers/hls-source.js'
+import { tuneChannel, waitForStreamState } from '#test/helpers/live-streams.js'
+import { getClip } from '#test/helpers/media-clips.js'
+import {
+  finishProgram, scheduleProgram, startRecorderServer, waitForActiveState, waitForVideo
+} from '#test/helpers/recorder.js'
+import { startSourceServer, startStreamSource } from '#test/helpers/stream-source.js'
+import { waitUntil } from '#test/helpers/wait-until.js'
+
+async function importChannel (server, streamUrl) {
+  await writeFile(server.config.playlistUrl, `#EXTM3U\n#EXTINF:-1 tvg-id="one",One\n${streamUrl}\n`)
+  await server.services.importer.runImport()
+  const { body: [channel] } = await server.api.get('/channels').expect(200)
+  return channel
+}
+
+async function readUntilFailure (channel) {
+  let byteCount = 0
+  const { reason } = await readSource({
+    channel: { requestHeaders: {}, ...channel },
+    tunedAt: new Date(),
+    timeoutMs: 60_000,
+    signal: new AbortController().signal,
+    onPackets: (packets) => { byteCount += packets.length }
+  })
+  return { reason, byteCount }
+}
+
+test('sends the header suffix of a playlist URL as a request header', async (t) => {
+  const source = await startStreamSource(t)
+  const server = await startRecorderServer(t)
+  const channel = await importChannel(server, `${source.origin}/a.ts|User-Agent=Test/1`)
+
+  await tuneChannel(server, channel)
+
+  const request = await waitUntil(() => source.requests[0])
+  assert.equal(request.url, '/a.ts')
+  assert.equal(request.headers['user-agent'], 'Test/1')
+})
+
+test('sends the request headers with every HLS playlist and segment', async (t) => {
+  const source = await startHlsSource(t, { clip: await getClip() })
+  const server = await startRecorderServer(t)
+  const channel = await insertChannel(server.database, {
+    streamUrl: source.masterPlaylistUrl,
+    requestHeaders: { 'User-Agent': 'Test/1', Referer: 'http://tv.example/' }
+  })
+
+  await waitForStreamState(server, await tuneChannel(server, channel), 'live')
+
+  const values = source.requests.map(({ headers }) => `${headers['user-agent']} ${headers.referer}`)
+  assert.deepEqual(new Set(values), new Set(['Test/1 http://tv.example/']))
+})
+
+test('omits a request header that contains a line break', async (t) => {
+  const source = await startSourceServer(t, (request, response) => response.end())
+
+  await readUntilFailure({
+    streamUrl: source.streamUrl,
+    requestHeaders: { Referer: 'a\r\nX-Injected: 1', 'User-Agent': 'Test/1' }
+  })
+
+  const [{ headers }] = source.requests
+  assert.equal(headers['user-agent'], 'Test/1')
+  assert.equal(headers['x-injected'], undefined)
+})
+
+test('a running recording reconnects to the URL of a newer playlist', async (t) => {
+  const source = await startStreamSource(t)
+  const server = await startRecorderServer(t)
+  const channel = await importChannel(server, 'http://127.0.0.1:1/expired.ts')
+  const program = await scheduleProgram(server, { channel })
+  await waitForActiveState(server, 'failed')
+
+  await importChannel(server, `${source.origin}/renewed.ts`)
+
+  await waitForVideo(server, program)
+  assert.equal(source.requests[0].url, '/renewed.ts')
+})
+
+test('does not read a local file that an HLS playlist names', async (t) => {
+  const server = await startRecorderServer(t)
+  const filePath = path.join(server.config.recordingsDirectory, 'local.ts')
+  await writeFile(filePath, await getClip())
+  const source = await startSourceServer(t, (request, response) => {
+    response.end(`#EXTM3U\n#EXT-X-TARGETDURATION:9\n#EXTINF:9,\nfile:${filePath}\n#EXT-X-ENDLIST\n`)
+  })
+
+  const result = await readUntilFailure({ streamUrl: `${source.origin}/index.m3u8` })
+
+  assert.deepEqual(result, { reason: SOURCE_FAILURES.unreadable, byteCount: 0 })
+})
+
+test('keeps the provider URL out of the log and the failure reason', async (t) => {
+  const source = await startSourceServer(t, (request, response) => response.writeHead(403).end())
+  const server = await startRecorderServer(t)
+  const streamUrl = `${source.origin}/live/hunter2/1.m3u8?token=hunter2`
+  const channel = await insertChannel(server.database, { streamUrl })
+  const program = await scheduleProgram(server, { channel })
+  await waitForActiveState(server, 'failed')
+
+  const recording = await finishProgram(server, program)
+
+  assert.equal(recording.failureReason, 'The tuner or provider refused access to the channel.')
+  assert.match(server.logLines.join(''), /Source failed/)
+  assert.doesNotMatch(server.logLines.join(''), /hunter2/)
+})
+
+for (const [status, body, failure] of [
+  [401, '', 'denied'],
+  [404, '', 'notFound'],
+  [503, '', 'unavailable'],
+  [200, '<html>Subscription expired</html>', 'unreadable']
+]) {
+  test(`reports a response with status ${status} and body "${body}" as ${failure}`, async (t) => {
+    const source = await startSourceServer(t, (request, response) => {
+      response.writeHead(status).end(body)
+    })
+
+    const { reason } = await readUntilFailure({ streamUrl: source.streamUrl })
+
+    assert.equal(reason, SOURCE_FAILURES[failure])
+  })
+}
+
+for (const protocol of ['http', 'rtsp', 'rtmp']) {
+  test(`reports a closed ${protocol} port as unreachable`, async () => {
+    const { reason } = await readUntilFailure({ streamUrl: `${protocol}://127.0.0.1:1/live/1` })
+
+    assert.equal(reason, SOURCE_FAILURES.unreachable)
+  })
+}
+
+test('reports that ffmpeg is not installed', async (t) => {
+  const { PATH } = process.env
+  t.after(() => Object.assign(process.env, { PATH }))
+  process.env.PATH = import.meta.dirname
+
+  const { reason } = await readUntilFailure({ streamUrl: 'http://127.0.0.1:1/' })
+
+  assert.equal(reason, SOURCE_FAILURES.ffmpegUnavailable)
+})
