@@ -1,0 +1,90 @@
+import { useState } from 'react'
+import { StyleSheet } from 'react-native'
+
+import { Button } from '#app/components/common/button.jsx'
+import { DiscardChangesDialog } from '#app/components/common/discard-changes-dialog.jsx'
+import { InlineMessage } from '#app/components/common/inline-message.jsx'
+import { Banner } from '#app/components/layout/banner.jsx'
+import { HeaderButton } from '#app/components/layout/header-button.jsx'
+import { Page } from '#app/components/layout/page.jsx'
+import { useCapabilities } from '#app/hooks/use-capabilities.js'
+import { useDiscardGuard } from '#app/hooks/use-discard-guard.js'
+import { useIsOffline } from '#app/hooks/use-is-offline.js'
+import { useSaveSchedule } from '#app/hooks/use-save-schedule.js'
+import { useScheduleForm } from '#app/hooks/use-schedule-form.js'
+import { PAGE_MARGIN, spacing } from '#app/styles/metrics.js'
+import { ConflictDialog } from './conflict-dialog.jsx'
+import { DeleteScheduleDialog } from './delete-schedule-dialog.jsx'
+import { ExpiryDialog } from './expiry-dialog.jsx'
+import { PreviewFooter } from './preview-footer.jsx'
+import { ScheduleFields } from './schedule-fields.jsx'
+
+/** Edits a stored `schedule`, or a draft, which has no `id`. */
+export function ScheduleForm ({ title, schedule }) {
+  const isOffline = useIsOffline()
+  const { canPreviewSchedule } = useCapabilities()
+  const { form, wasChangedElsewhere, acknowledgeChange } = useScheduleForm(schedule)
+  const { shouldBlock, closePage } = useDiscardGuard(form.formState.isDirty)
+  const { save, conflictPrompt, expiryPrompt } =
+    useSaveSchedule({ schedule, form, onSaved: closePage })
+  const [isDeleteDialogOpen, setIsDeleteDialogOpen] = useState(false)
+
+  function dismissChangeBanner () {
+    acknowledgeChange()
+    save.reset()
+  }
+
+  const isErrorExplained = wasChangedElsewhere && save.error?.code === 'schedule_modified'
+  const saveButton = (
+    <HeaderButton
+      label='Save'
+      loading={save.isPending}
+      disabled={isOffline}
+      onPress={form.handleSubmit((values) => save.run(values))}
+    />
+  )
+  const footer = canPreviewSchedule && !isOffline &&
+    <PreviewFooter schedule={schedule} control={form.control} />
+
+  return (
+    <Page title={title} actions={saveButton} footer={footer}>
+      {wasChangedElsewhere && (
+        <Banner
+          icon='sync-alert'
+          title='Changed on another device'
+          message='Your edits are kept. Check the other fields, then save.'
+          actionLabel='OK'
+          onAction={dismissChangeBanner}
+        />
+      )}
+      {!isErrorExplained && <InlineMessage message={save.error?.message} style={styles.error} />}
+      <ScheduleFields schedule={schedule} form={form}>
+        {Boolean(schedule.id) && (
+          <Button
+            variant='text'
+            color='error'
+            icon='trash-can-outline'
+            label='Delete schedule'
+            disabled={isOffline}
+            onPress={() => setIsDeleteDialogOpen(true)}
+          />
+        )}
+      </ScheduleFields>
+
+      <ExpiryDialog prompt={expiryPrompt} />
+      <ConflictDialog prompt={conflictPrompt} />
+      <DiscardChangesDialog shouldBlock={shouldBlock} />
+      {isDeleteDialogOpen && (
+        <DeleteScheduleDialog
+          schedule={schedule}
+          onDeleted={closePage}
+          onDismiss={() => setIsDeleteDialogOpen(false)}
+        />
+      )}
+    </Page>
+  )
+}
+
+const styles = StyleSheet.create({
+  error: { paddingHorizontal: PAGE_MARGIN, paddingVertical: spacing.sm }
+})

@@ -1,0 +1,133 @@
+import { subDays } from 'date-fns'
+
+import { paths } from '#app/navigation/paths.js'
+import { addSeries, addSimultaneousPrograms, enterWindowTime } from '#test/fixtures/schedules.js'
+import { expect, test } from '#test/fixtures/test.js'
+
+async function fillFields (page, valuesByLabel) {
+  for (const [name, value] of Object.entries(valuesByLabel)) {
+    await page.getByRole('textbox', { name }).fill(value)
+  }
+}
+
+function pressSave (page) {
+  return page.getByRole('button', { name: 'Save', exact: true }).click()
+}
+
+test('acceptance 7: preMin 90 gives an inline error and no request', async ({ page, app }) => {
+  const savedBodies = []
+  page.on('request', (request) => {
+    const isSave = request.method() === 'POST' && request.url().endsWith('/schedules')
+    if (isSave) savedBodies.push(request.postData())
+  })
+  await app.open({ path: paths.newSchedule })
+
+  await fillFields(page, { Name: 'Late football', Title: 'Cup', 'Start early': '90' })
+  await pressSave(page)
+
+  await expect(page.getByRole('alert')).toContainText('Enter 0 to 60 minutes')
+  expect(savedBodies).toEqual([])
+})
+
+test('every field reaches the server', async ({ page, app, server }) => {
+  await app.open({ path: paths.newSchedule })
+
+  await fillFields(page, { Name: 'Late chess', Title: 'Chess' })
+  await fillFields(page, { 'Start early': '0', 'End late': '15' })
+  await page.getByRole('button', { name: 'Channel:' }).click()
+  await page.getByRole('menuitem', { name: 'Arena' }).click()
+  for (const name of ['Monday', 'Sunday']) await page.getByRole('checkbox', { name }).click()
+  await enterWindowTime(page, { label: 'From', time: '22:00' })
+  await enterWindowTime(page, { label: 'Until', time: '01:30' })
+  await expect(page.getByText('+1 day')).toBeVisible()
+  for (const name of ['Exact', 'Latest', 'High']) await page.getByRole('radio', { name }).click()
+  await fillFields(page, { 'Keep the latest': '3' })
+  for (const name of ['Skip repeats', 'Active']) await page.getByRole('switch', { name }).click()
+  await pressSave(page)
+
+  await expect(page.getByText('Schedule saved')).toBeVisible()
+  expect(await server.client.listSchedules()).toMatchObject([{
+    name: 'Late chess',
+    type: 'custom',
+    titleRule: 'Chess',
+    titleMatch: 'exact',
+    channelId: await server.getChannelId('arena'),
+    days: [2, 3, 4, 5, 6],
+    windowStart: '22:00',
+    windowEnd: '01:30',
+    preMin: 0,
+    postMin: 15,
+    keepPolicy: 'lastN',
+    keepValue: 3,
+    priority: 'high',
+    skipDuplicates: false,
+    isActive: false
+  }])
+})
+
+test('the preview follows the title as it is typed', async ({ page, app, server }) => {
+  await addSimultaneousPrograms(server, ['Chess Open', 'Chess Club'])
+  await app.open({ path: paths.newSchedule })
+
+  await fillFields(page, { Title: 'chess' })
+  await expect(page.getByText('Matches 2 programs')).toBeVisible()
+  await fillFields(page, { Title: 'chess club' })
+  await page.getByRole('button', { name: 'Matches 1 program' }).click()
+
+  await expect(page.getByRole('dialog').getByText('Chess Club')).toBeVisible()
+})
+
+test('a field error from the server appears at its field', async ({ page, app, server }) => {
+  server.faults.scheduleFieldError = true
+  await app.open({ path: paths.newSchedule })
+
+  await fillFields(page, { Name: 'Late football', Title: 'Cup' })
+  await pressSave(page)
+
+  await expect(page.getByRole('alert')).toContainText('This name is already in use')
+  await expect(page.getByRole('textbox', { name: 'Name' })).toBeFocused()
+})
+
+test('an edit on another device is reported, and both survive', async ({ page, app, server }) => {
+  const schedule = await addSeries(server, 'Chess Open')
+  await app.open({ path: paths.schedule(schedule.id) })
+  await fillFields(page, { Name: 'Renamed here' })
+  await server.client.updateSchedule({ schedule, changes: { postMin: 30 } })
+
+  await pressSave(page)
+  await expect(page.getByText('Your edits are kept')).toBeVisible()
+  await expect(page.getByRole('textbox', { name: 'End late' })).toHaveValue('30')
+  await pressSave(page)
+
+  await expect(page.getByText('Schedule saved')).toBeVisible()
+  expect(await server.client.listSchedules()).toMatchObject([{ name: 'Renamed here', postMin: 30 }])
+})
+
+test('a keep policy deletes recordings only after a question', async ({ page, app, server }) => {
+  const schedule = await addSeries(server, 'Chess Open')
+  await server.addRecording({ scheduleId: schedule.id, start: subDays(new Date(), 40) })
+  await app.open({ path: paths.schedule(schedule.id) })
+  await page.getByRole('radio', { name: 'Days' }).click()
+
+  await pressSave(page)
+  await expect(page.getByRole('dialog')).toContainText('deletes 1 recording')
+  await page.getByRole('button', { name: 'Cancel' }).click()
+  expect(await server.client.listRecordings()).toHaveLength(1)
+
+  await pressSave(page)
+  await page.getByRole('button', { name: 'Save and delete' }).click()
+  await expect(page.getByText('Schedule saved')).toBeVisible()
+  expect(await server.client.listRecordings()).toEqual([])
+})
+
+test('deleting an edited schedule returns to the list', async ({ page, app, server }) => {
+  await addSeries(server, 'Chess Open')
+  await app.open({ path: paths.schedules })
+  await page.getByRole('button', { name: 'Chess Open' }).click()
+  await fillFields(page, { Name: 'Unsaved' })
+
+  await page.getByRole('button', { name: 'Delete schedule' }).click()
+  await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click()
+
+  await expect(page.getByRole('heading', { name: 'No schedules yet' })).toBeVisible()
+})
