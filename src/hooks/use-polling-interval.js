@@ -1,3 +1,6 @@
+import { useSelector } from 'react-redux'
+
+import { selectConnectionStatus } from '#app/store/connection.js'
 import { useIsAppActive } from './use-is-app-active.js'
 import { useIsPageVisible } from './use-is-page-visible.js'
 
@@ -5,5 +8,7 @@ import { useIsPageVisible } from './use-is-page-visible.js'
 export function usePollingInterval (intervalMs) {
   const isAppActive = useIsAppActive()
   const isPageVisible = useIsPageVisible()
-  return isAppActive && isPageVisible ? intervalMs : 0
+  // Polls with a refused login would reach the server's limit on failed logins.
+  const isUnauthorized = useSelector(selectConnectionStatus) === 'unauthorized'
+  return isAppActive && isPageVisible && !isUnauthorized ? intervalMs : 0
 }

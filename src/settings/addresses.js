@@ -25,3 +25,8 @@ export function parseAddress (text) {
 export function isValidPort (text) {
   return /^\d+$/.test(text) && Number(text) >= 1 && Number(text) <= MAX_PORT
 }
+
+/** @param {string} host A `host` that `parseAddress` returned. */
+export function isIpAddress (host) {
+  return /^[\d.]+$/.test(host) || BARE_IPV6_PATTERN.test(host)
+}

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useTheme } from 'react-native-paper'
 
 import { PAGE_MARGIN, spacing } from '#app/styles/metrics.js'
@@ -6,20 +6,24 @@ import { Icon } from './icon.jsx'
 import { Text } from './text.jsx'
 import { Touchable } from './touchable.jsx'
 
+const MAX_LINE_COUNT = 2
+
 /** A full-width row with a divider. `children` are further lines below `subtitle`. */
 export function ListRow ({
   title, titleVariant = 'body', subtitle, leading, trailing, hasChevron, style, children,
   ...containerProps
 }) {
   const { colors } = useTheme()
+  const { fontScale } = useWindowDimensions()
+  const lineCount = Math.round(MAX_LINE_COUNT * fontScale)
   const Container = containerProps.onPress ? Touchable : View
 
   return (
     <Container style={[styles.row, { borderColor: colors.divider }, style]} {...containerProps}>
       {leading}
       <View style={styles.lines}>
-        {Boolean(title) && <Text variant={titleVariant} numberOfLines={2}>{title}</Text>}
-        {Boolean(subtitle) && <Text variant='metadata' numberOfLines={2}>{subtitle}</Text>}
+        {Boolean(title) && <Text variant={titleVariant} numberOfLines={lineCount}>{title}</Text>}
+        {Boolean(subtitle) && <Text variant='metadata' numberOfLines={lineCount}>{subtitle}</Text>}
         {children}
       </View>
       {trailing}

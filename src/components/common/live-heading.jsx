@@ -9,7 +9,7 @@ export function LiveHeading ({ title, hasDot = true, trailing }) {
   return (
     <View style={styles.heading}>
       {hasDot && <LiveDot />}
-      <Text role='heading' variant='liveLabel' numberOfLines={1} style={styles.title}>{title}</Text>
+      <Text role='heading' variant='liveLabel' numberOfLines={2} style={styles.title}>{title}</Text>
       {trailing}
     </View>
   )

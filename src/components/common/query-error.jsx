@@ -1,6 +1,7 @@
 import { useSelector } from 'react-redux'
 import { useNavigate } from 'react-router-native'
 
+import { useBannerSuppression } from '#app/hooks/use-banner-suppression.js'
 import { paths } from '#app/navigation/paths.js'
 import { selectActiveServerId } from '#app/store/servers.js'
 import { Button } from './button.jsx'
@@ -19,10 +20,12 @@ const ERRORS_BY_CODE = {
   too_many_requests: LOGIN_ERROR
 }
 
-/** Fills a page whose `query` failed and has no saved data. */
+/** Fills a page whose `query` failed and has no saved data. It replaces the connection banner. */
 export function QueryError ({ query }) {
   const navigate = useNavigate()
   const serverId = useSelector(selectActiveServerId)
+  useBannerSuppression()
+
   const { icon, title, advice } = ERRORS_BY_CODE[query.error.code] ?? OTHER_ERROR
   const message = advice ? `${query.error.message}. ${advice}` : query.error.message
 

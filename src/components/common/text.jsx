@@ -5,6 +5,8 @@ import { liveColors } from '#app/styles/color-roles.js'
 import { typography } from '#app/styles/typography.js'
 
 const GLOW_RADIUS = 6
+// Titles are already large; at a font scale of 2, long words would not fit on one line.
+const MAX_TITLE_FONT_SCALE = 1.5
 
 const DEFAULT_COLORS = {
   secondary: 'secondaryText',
@@ -19,6 +21,7 @@ export function Text ({ variant = 'body', color = DEFAULT_COLORS[variant], style
 
   return (
     <NativeText
+      maxFontSizeMultiplier={variant === 'title' ? MAX_TITLE_FONT_SCALE : undefined}
       style={[styles.text, typography[variant], colorStyle, isLive && styles.glow, style]}
       {...textProps}
     />

@@ -4,7 +4,9 @@ import { useTheme } from 'react-native-paper'
 import { Button } from '#app/components/common/button.jsx'
 import { Icon } from '#app/components/common/icon.jsx'
 import { Text } from '#app/components/common/text.jsx'
-import { PAGE_MARGIN, spacing } from '#app/styles/metrics.js'
+import { COMPACT_MAX_FONT_SCALE, PAGE_MARGIN, spacing } from '#app/styles/metrics.js'
+
+const TEXT_PROPS = { color: 'warning', maxFontSizeMultiplier: COMPACT_MAX_FONT_SCALE }
 
 /** A full-width warning with one action. */
 export function Banner ({ icon, title, message, actionLabel, loading, onAction }) {
@@ -14,8 +16,8 @@ export function Banner ({ icon, title, message, actionLabel, loading, onAction }
     <View style={[styles.banner, { backgroundColor: colors.warningSurface }]}>
       <Icon name={icon} size={20} color='warning' />
       <View accessible role='status' aria-live='polite' style={styles.lines}>
-        <Text variant='strong' color='warning'>{title}</Text>
-        <Text variant='metadata' color='warning'>{message}</Text>
+        <Text variant='strong' {...TEXT_PROPS}>{title}</Text>
+        <Text variant='metadata' {...TEXT_PROPS}>{message}</Text>
       </View>
       <Button
         compact

@@ -8,7 +8,7 @@ import { MAX_CONTENT_WIDTH, PAGE_MARGIN } from '#app/styles/metrics.js'
 
 const TOAST_DURATION_MS = 4000
 // Clears the tab bar and the now-playing bar.
-const BOTTOM_OFFSET = 108
+const BOTTOM_OFFSET = 120
 
 export function Toast () {
   const dispatch = useDispatch()
@@ -16,12 +16,13 @@ export function Toast () {
   if (!toast) return null
 
   return (
-    <View style={styles.container}>
+    <View style={[StyleSheet.absoluteFill, styles.container]}>
       <Snackbar
         key={toast.id}
         visible
         duration={TOAST_DURATION_MS}
         onDismiss={() => dispatch(dismissToast())}
+        wrapperStyle={styles.wrapper}
         style={styles.snackbar}
       >
         <Text variant='secondary' color='onSelected'>{toast.message}</Text>
@@ -31,14 +32,7 @@ export function Toast () {
 }
 
 const styles = StyleSheet.create({
-  container: {
-    position: 'absolute',
-    top: 0,
-    bottom: BOTTOM_OFFSET,
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
-    alignSelf: 'center',
-    pointerEvents: 'none'
-  },
-  snackbar: { margin: PAGE_MARGIN }
+  container: { pointerEvents: 'none' },
+  wrapper: { bottom: BOTTOM_OFFSET, alignItems: 'center', paddingHorizontal: PAGE_MARGIN },
+  snackbar: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, margin: 0 }
 })

@@ -24,7 +24,7 @@ export function GuideSection ({ guide }) {
       {lastProgramStop && isPast(lastProgramStop) && (
         <InlineMessage severity='warning' message='The guide has run out. Check its source.' />
       )}
-      <InlineMessage message={lastImportError && `The last update failed: ${lastImportError}`} />
+      <InlineMessage message={lastImportError} />
     </Section>
   )
 }

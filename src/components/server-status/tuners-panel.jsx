@@ -5,18 +5,20 @@ import { LivePanel } from '#app/components/common/live-panel.jsx'
 import { Text } from '#app/components/common/text.jsx'
 import { joinLabels } from '#app/formatting/labels.js'
 import { formatCount } from '#app/formatting/numbers.js'
+import { useIsOffline } from '#app/hooks/use-is-offline.js'
 import { spacing } from '#app/styles/metrics.js'
 
 /** `tuners` are those in use. `tunerCount` is null when the server cannot report it. */
 export function TunersPanel ({ tuners, tunerCount }) {
-  const usedCount = tunerCount === null ? tuners.length : `${tuners.length} of ${tunerCount}`
+  const isOffline = useIsOffline()
+  const usedCount = tunerCount === null ? tuners.length : `${tuners.length}/${tunerCount}`
 
   return (
     <LivePanel style={styles.panel}>
       <LiveHeading
-        title='Tuners'
-        hasDot={tuners.length > 0}
-        trailing={<Text variant='liveLabel'>{usedCount} in use</Text>}
+        title='Tuners in use'
+        hasDot={tuners.length > 0 && !isOffline}
+        trailing={<Text variant='liveLabel'>{usedCount}</Text>}
       />
       {tuners.map((tuner) => (
         <View key={tuner.channelId}>

@@ -5,10 +5,12 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { FormTextField } from '#app/components/common/form-text-field.jsx'
 import { IconButton } from '#app/components/common/icon-button.jsx'
 import { InlineMessage } from '#app/components/common/inline-message.jsx'
-import { parseAddress } from '#app/settings/addresses.js'
+import { isIpAddress, parseAddress } from '#app/settings/addresses.js'
 import { spacing } from '#app/styles/metrics.js'
 
 const LOGIN_ERROR_CODES = ['unauthorized', 'too_many_requests']
+const MIN_HOST_WIDTH = 140
+const PORT_WIDTH = 88
 
 /**
  * The fields of `createConnectionSchema`. `connectionError`, the ApiError of a failed test, is
@@ -54,7 +56,7 @@ export function ConnectionFields ({
             invalid={Boolean(addressMessage)}
             onBlur={normalizeAddress}
             onSubmitEditing={() => setFocus('port')}
-            style={styles.host}
+            style={{ flexGrow: 1, width: MIN_HOST_WIDTH * fontScale }}
           />
           <FormTextField
             {...sharedProps}
@@ -64,11 +66,14 @@ export function ConnectionFields ({
             inputMode='numeric'
             invalid={Boolean(addressMessage)}
             onSubmitEditing={() => setFocus('username')}
-            style={{ flex: fontScale }}
+            style={{ width: PORT_WIDTH * fontScale }}
           />
         </View>
         <InlineMessage message={errors.host?.message ?? addressMessage} />
         <InlineMessage message={errors.port?.message} />
+        {connectionError?.code === 'unreachable' && !isIpAddress(getValues('host')) && (
+          <InlineMessage severity='info' message='If the name is right, try its IP address' />
+        )}
       </View>
       <FormTextField
         {...sharedProps}
@@ -107,8 +112,7 @@ export function ConnectionFields ({
 const styles = StyleSheet.create({
   fields: { gap: spacing.md },
   group: { gap: 6 },
-  address: { flexDirection: 'row', gap: spacing.sm },
-  host: { flex: 2.5 },
+  address: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   // Overlaps the border, so that this field is as tall as the others.
   visibilityButton: { marginVertical: -1 }
 })

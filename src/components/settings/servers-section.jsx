@@ -6,6 +6,7 @@ import { SERVER_KINDS } from '#app/api/recording-client.js'
 import { formatAddress } from '#app/api/transport.js'
 import { AddRow } from '#app/components/common/add-row.jsx'
 import { Dot } from '#app/components/common/dot.jsx'
+import { Icon } from '#app/components/common/icon.jsx'
 import { SectionRow } from '#app/components/common/section-row.jsx'
 import { Section } from '#app/components/common/section.jsx'
 import { Text } from '#app/components/common/text.jsx'
@@ -37,7 +38,8 @@ export function ServersSection () {
       ))}
       <SectionRow
         title='Server status'
-        subtitle='Disk, tuners and guide'
+        titleVariant='secondary'
+        leading={<Icon name='pulse' size={16} />}
         onPress={() => navigate(paths.serverStatus)}
       />
       <AddRow label='Add server' onPress={() => navigate(paths.newServer)} />
