@@ -1,0 +1,36 @@
+import { useMemo } from 'react'
+import { Animated, StyleSheet } from 'react-native'
+
+import { spacing } from '#app/styles/metrics.js'
+
+// A long title wraps inside the viewport of a 360-point phone, however wide its cell is.
+const MAX_LABEL_WIDTH = 300
+
+/** Keeps `children` at the left edge of the viewport while the start of their cell is beyond it. */
+export function CellLabel ({ left, width, scrollX, children }) {
+  const translateX = useMemo(
+    () => scrollX.interpolate({
+      inputRange: [left, left + width],
+      outputRange: [0, width],
+      extrapolate: 'clamp'
+    }),
+    [scrollX, left, width]
+  )
+
+  return (
+    <Animated.View style={[styles.label, { transform: [{ translateX }] }]}>
+      {children}
+    </Animated.View>
+  )
+}
+
+const styles = StyleSheet.create({
+  label: {
+    flex: 1,
+    maxWidth: MAX_LABEL_WIDTH,
+    justifyContent: 'center',
+    gap: spacing.xxs,
+    paddingLeft: spacing.sm,
+    paddingRight: spacing.xs
+  }
+})

@@ -1,0 +1,50 @@
+import { StyleSheet, View } from 'react-native'
+
+import { ChannelLogo } from '#app/components/common/channel-logo.jsx'
+import { ListRow } from '#app/components/common/list-row.jsx'
+import { Text } from '#app/components/common/text.jsx'
+import { ProgramMark } from '#app/components/programs/program-mark.jsx'
+import { formatLength } from '#app/formatting/durations.js'
+import { formatEpisodeNumber, joinLabels } from '#app/formatting/labels.js'
+import { useOpenProgram } from '#app/hooks/use-open-program.js'
+import { useTimeFormat } from '#app/hooks/use-time-format.js'
+import { spacing } from '#app/styles/metrics.js'
+import { EmphasizedMatch } from './emphasized-match.jsx'
+
+export function ResultRow ({ program, channel, mark, isOnNow, searchText }) {
+  const { formatTime } = useTimeFormat()
+  const openProgram = useOpenProgram()
+  const { title, episodeTitle, category } = program
+
+  const episodeNumber = formatEpisodeNumber(program)
+  const isEpisode = Boolean(episodeNumber || episodeTitle)
+  const details = joinLabels(
+    channel?.displayName,
+    isOnNow && 'On now',
+    isEpisode ? episodeNumber : joinLabels(category, formatLength(program))
+  )
+
+  return (
+    <ListRow
+      leading={<ChannelLogo channel={channel} />}
+      trailing={
+        <View style={styles.trailing}>
+          <ProgramMark mark={mark} />
+          <Text variant='secondary'>{formatTime(program.start)}</Text>
+        </View>
+      }
+      onPress={() => openProgram(program)}
+    >
+      <Text numberOfLines={2}><EmphasizedMatch text={title} searchText={searchText} /></Text>
+      <Text variant='metadata' numberOfLines={2}>
+        {details}
+        {Boolean(details && episodeTitle) && ' · '}
+        {Boolean(episodeTitle) && <EmphasizedMatch text={episodeTitle} searchText={searchText} />}
+      </Text>
+    </ListRow>
+  )
+}
+
+const styles = StyleSheet.create({
+  trailing: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm }
+})
