@@ -3,7 +3,8 @@ import globals from 'globals'
 import neostandard from 'neostandard'
 
 const DOMAIN_DIRECTORIES = [
-  'alerts', 'formatting', 'guide', 'navigation', 'playback', 'recordings', 'schedules', 'settings'
+  'alerts', 'formatting', 'guide', 'live-tv', 'navigation', 'playback', 'recordings',
+  'schedules', 'settings'
 ]
 
 // Directories of src/, highest layer first. A layer imports only itself and the layers below it.

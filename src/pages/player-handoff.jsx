@@ -11,6 +11,7 @@ import { Text } from '#app/components/common/text.jsx'
 import { Page } from '#app/components/layout/page.jsx'
 import { useAsyncAction } from '#app/hooks/use-async-action.js'
 import { useGoBack } from '#app/hooks/use-go-back.js'
+import { describePlayerError } from '#app/playback/player-errors.js'
 import { encodeForPlayer } from '#app/playback/share-urls.js'
 import { playOnPhone } from '#app/store/playback.js'
 import { PAGE_MARGIN, spacing } from '#app/styles/metrics.js'
@@ -47,16 +48,8 @@ export function PlayerHandoffPage () {
 }
 
 function describeHandoff (media, error) {
-  if (!error) {
-    return { title: 'Opening player', message: `${media.title} plays in your video player.` }
-  }
-  if (error.code === 'no_player') {
-    return {
-      title: 'No player found',
-      message: 'Install a video player that plays .ts files from network shares'
-    }
-  }
-  return { title: 'Player did not open', message: error.message }
+  if (error) return describePlayerError(error)
+  return { title: 'Opening player', message: `${media.title} plays in your video player.` }
 }
 
 const styles = StyleSheet.create({

@@ -1,4 +1,5 @@
 import { combineSlices, configureStore, createListenerMiddleware } from '@reduxjs/toolkit'
+import pLimit from 'p-limit'
 
 import { deleteExpiredResponses } from '#app/storage/saved-responses.js'
 import { readSettings } from '#app/storage/settings.js'
@@ -9,6 +10,8 @@ import { listenForConnectionChanges } from './connection-listeners.js'
 import { connectionSlice } from './connection.js'
 import { listenForKodiProgress } from './kodi-progress.js'
 import { kodiSlice } from './kodi.js'
+import { listenForLiveSession } from './live-listeners.js'
+import { liveSessionSlice } from './live-session.js'
 import { listenForChangedResponses } from './saved-responses.js'
 import { serverApi } from './server-api.js'
 import { settingsSlice } from './settings.js'
@@ -18,6 +21,7 @@ const reducer = combineSlices(
   alertsSlice,
   connectionSlice,
   kodiSlice,
+  liveSessionSlice,
   serverApi,
   settingsSlice,
   toastSlice
@@ -26,7 +30,7 @@ const reducer = combineSlices(
 /** Resolves with a store that holds the saved settings. Rejects when they cannot be read. */
 export async function createStore (deviceAdapters) {
   const settings = await readSettings(deviceAdapters.keyValueStorage)
-  const extra = { deviceAdapters, clientsById: new Map() }
+  const extra = { deviceAdapters, clientsById: new Map(), liveStreamQueue: pLimit(1) }
 
   const listeners = createListenerMiddleware({ extra })
   listenForConnectionChanges(listeners.startListening)
@@ -34,6 +38,7 @@ export async function createStore (deviceAdapters) {
   listenForRecorderChanges(listeners.startListening)
   listenForAlertChanges(listeners.startListening)
   listenForKodiProgress(listeners.startListening)
+  listenForLiveSession(listeners.startListening)
 
   for (const { id } of settings.servers) {
     deleteExpiredResponses(deviceAdapters.keyValueStorage, id)
