@@ -32,20 +32,22 @@ export function selectCastTarget (state) {
 export function watchOnPhone ({ media, channelName }) {
   return async (dispatch, getState) => {
     const previousPlayerId = selectLiveSession(getState()).playerId
-    dispatch(playerChanged(PHONE_PLAYER_ID))
+    dispatch(playerChanged({ url: media.url, playerId: PHONE_PLAYER_ID }))
     await dispatch(startBackgroundKeepAlive(channelName))
     try {
       await dispatch(playOnPhone(media))
     } catch (error) {
-      dispatch(playerChanged(previousPlayerId))
+      dispatch(playerChanged({ url: media.url, playerId: previousPlayerId }))
       throw error
     }
   }
 }
 
-/** Records that the stream plays on the current media center, which a cast has just selected. */
-export function markCastStarted () {
-  return (dispatch, getState) => dispatch(playerChanged(selectCurrentMediaCenter(getState()).id))
+/** Records that `url` plays on the current media center, which a cast has just selected. */
+export function markCastStarted (url) {
+  return (dispatch, getState) => {
+    dispatch(playerChanged({ url, playerId: selectCurrentMediaCenter(getState()).id }))
+  }
 }
 
 /**

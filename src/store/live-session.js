@@ -17,10 +17,9 @@ export const liveSessionSlice = createSlice({
   reducers: {
     tuningStarted: (session, { payload: channelId }) => ({ channelId, phase: 'tuning' }),
     streamStarted: (session, { payload: url }) => ({ ...session, phase: 'live', url }),
-    playerChanged: (session, { payload: playerId }) => {
-      if (session?.phase === 'live') session.playerId = playerId
-      return session
-    },
+    // A cast can complete after the user has tuned another channel.
+    playerChanged: (session, { payload: { url, playerId } }) =>
+      session?.url === url ? { ...session, playerId } : session,
     sessionEnded: ({ channelId }, { payload: { endReason, errorMessage } }) =>
       ({ channelId, phase: 'ended', endReason, errorMessage }),
     sessionStopped: () => null
