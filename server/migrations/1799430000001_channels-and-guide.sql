@@ -38,9 +38,11 @@ CREATE TABLE programs (
 );
 
 CREATE INDEX programs_channel_time_index ON programs (channel_id, start_at, stop_at);
-CREATE INDEX programs_start_index ON programs (start_at);
+CREATE INDEX programs_time_index ON programs (start_at, stop_at);
 CREATE INDEX programs_title_index ON programs (normalized_title);
 CREATE INDEX programs_search_index ON programs USING gin (search_bigrams);
+-- Empty outside the import's transaction, which replaces 'infinity' with the next start.
+CREATE INDEX programs_missing_stop_index ON programs (id) WHERE stop_at = 'infinity';
 
 CREATE TABLE import_results (
   source text PRIMARY KEY CHECK (source IN ('playlist', 'guide')),

@@ -1,3 +1,5 @@
+import zlib from 'node:zlib'
+
 import compression from 'compression'
 import express from 'express'
 import helmet from 'helmet'
@@ -23,7 +25,7 @@ export function createApp (services) {
   app.use(createRequestLogger(services.logger))
   app.use(helmet({ crossOriginResourcePolicy: { policy: 'cross-origin' } }))
   app.use(createAuthentication(services.config))
-  app.use(compression())
+  app.use(compression({ level: zlib.constants.Z_BEST_SPEED }))
   app.use(express.json({ limit: MAX_BODY_SIZE }))
   app.use(createRequestValidator())
 

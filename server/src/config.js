@@ -2,17 +2,11 @@ import path from 'node:path'
 
 import { z } from 'zod'
 
+import { isKnownTimeZone } from '#server/schedules/planner/local-time.js'
+
 const UNC_PATH_PATTERN = /^\\\\[^\\]+\\[^\\]/
 
 export class ConfigError extends Error {}
-
-function isTimeZone (timeZone) {
-  try {
-    return Boolean(new Intl.DateTimeFormat('en', { timeZone }))
-  } catch {
-    return false
-  }
-}
 
 function isSourceLocation (location) {
   if (!location.includes('://')) return true
@@ -42,7 +36,7 @@ const environmentSchema = z.object({
   PLAYLIST_URL: sourceLocation,
   GUIDE_URL: sourceLocation.optional(),
   GUIDE_TIME_ZONE: z.string().trim()
-    .refine(isTimeZone, 'must be an IANA time zone such as Europe/Berlin')
+    .refine(isKnownTimeZone, 'must be an IANA time zone such as Europe/Berlin')
     .default('UTC'),
   GUIDE_LANGUAGE: z.string().trim().optional(),
   TUNER_COUNT: createIntegerSchema({ min: 1, max: 64 }).default(2),

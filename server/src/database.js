@@ -20,7 +20,8 @@ export function createDatabase ({ databaseUrl, logger, queryTimeoutMs = QUERY_TI
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     query_timeout: queryTimeoutMs,
-    keepAlive: true
+    keepAlive: true,
+    min: 2
   })
 
   // An 'error' event without a listener ends the process. The pool listens to idle clients only.

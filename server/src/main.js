@@ -1,5 +1,3 @@
-import { once } from 'node:events'
-
 import { assertAddressAvailable, startHttpServer, stopHttpServer } from '#server/http/server.js'
 import { createApp } from './app.js'
 import { loadConfig } from './config.js'
@@ -12,30 +10,44 @@ const SHUTDOWN_TIMEOUT_MS = 20_000
 const logger = createLogger({ level: 'info' })
 
 function exitWithError (error) {
-  const description = describeStartupError(error)
-  if (description) logger.fatal(description)
-  else logger.fatal({ err: error }, 'Server failed')
+  logger.fatal({ err: error }, 'Server failed')
   process.exit(1)
+}
+
+function exitWithStartupError (error) {
+  const description = describeStartupError(error)
+  if (!description) exitWithError(error)
+  logger.fatal(description)
+  process.exit(1)
+}
+
+async function startServer () {
+  const config = loadConfig(process.env)
+  logger.level = config.logLevel
+
+  // A second instance must fail before it resumes the recordings of the first.
+  await assertAddressAvailable(config)
+  const services = await startServices({ config, logger })
+  const httpServer = await startHttpServer(createApp(services), config)
+  logger.info({ host: config.host, port: httpServer.address().port }, 'Server listening')
+  services.importer.start()
+  return { services, httpServer }
+}
+
+async function stopServer ({ services, httpServer }) {
+  const timeoutError = new Error(`Shutdown exceeded ${SHUTDOWN_TIMEOUT_MS} ms`)
+  setTimeout(() => exitWithError(timeoutError), SHUTDOWN_TIMEOUT_MS).unref()
+
+  await stopHttpServer(httpServer)
+  await services.stop()
 }
 
 // Node's own report would print every property of the error, and those can hold secrets.
 process.on('uncaughtException', exitWithError)
 
-const stopSignal = Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')])
-const config = loadConfig(process.env)
-logger.level = config.logLevel
-
-// A second instance must fail before it resumes the recordings of the first.
-await assertAddressAvailable(config)
-const services = await startServices({ config, logger })
-const server = await startHttpServer(createApp(services), config)
-logger.info({ host: config.host, port: server.address().port }, 'Server listening')
-services.importer.start()
-
-const [signal] = await stopSignal
+// The listeners stay, because Ctrl-C under `npm start` delivers the signal twice.
+const stopSignal = new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve))
+const server = await startServer().catch(exitWithStartupError)
+const signal = await stopSignal
 logger.info({ signal }, 'Server stopping')
-setTimeout(() => {
-  exitWithError(new Error(`Shutdown exceeded ${SHUTDOWN_TIMEOUT_MS} ms`))
-}, SHUTDOWN_TIMEOUT_MS).unref()
-await stopHttpServer(server)
-await services.stop()
+await stopServer(server)

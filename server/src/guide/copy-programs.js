@@ -18,7 +18,7 @@ const COPY_STATEMENT = `
 
 // An unquoted empty field is NULL.
 function quoteField (text) {
-  return typeof text === 'string' ? `"${text.replaceAll('"', '""')}"` : ''
+  return typeof text === 'string' ? `"${text.replace(/"/g, '""')}"` : ''
 }
 
 function formatRow (program) {

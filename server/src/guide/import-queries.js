@@ -26,6 +26,7 @@ export async function resolveMissingStops (client) {
 /** Does at once the part of autovacuum's work without which the first searches would be slow. */
 export async function optimizeProgramIndexes (client) {
   await client.query("SELECT gin_clean_pending_list('programs_search_index')")
+  await client.query('SET LOCAL default_statistics_target = 25')
   await client.query(
     'ANALYZE programs (channel_id, normalized_title, start_at, stop_at, search_bigrams)'
   )

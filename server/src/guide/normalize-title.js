@@ -1,3 +1,6 @@
+// Most titles need no Unicode processing, and an import normalizes several per program.
+const ASCII_WORDS_PATTERN = /^[!-~]+( [!-~]+)*$/
+
 // Only the accents of Latin, Greek and Cyrillic: in other scripts a mark makes a different letter.
 const ACCENT_PATTERN = /[\u0300-\u036f]/g
 
@@ -13,6 +16,8 @@ const REPLACEMENT_PATTERN = new RegExp(`[${Object.keys(REPLACEMENTS).join('')}]`
  * @param {string} title
  */
 export function normalizeTitle (title) {
+  if (ASCII_WORDS_PATTERN.test(title)) return title.toLowerCase()
+
   return title
     .normalize('NFKD')
     .toLowerCase()

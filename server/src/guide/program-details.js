@@ -21,7 +21,7 @@ function findText (element, name, language) {
 
 function findTitle (element, name, language) {
   const title = cleanLine(findText(element, name, language))
-  return title && title.slice(0, MAX_TITLE_LENGTH).toWellFormed()
+  return title && title.slice(0, MAX_TITLE_LENGTH)
 }
 
 function findImageUrl (element) {

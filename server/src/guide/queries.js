@@ -1,13 +1,16 @@
-import { hashBigrams } from './bigrams.js'
-import { normalizeTitle } from './normalize-title.js'
+import { toIsoTimestampSql } from '#server/iso-timestamp-sql.js'
 
-const MAX_SEARCH_RESULT_COUNT = 100
 const MAX_OTHER_AIRING_COUNT = 10
 
-const LIST_COLUMNS = `
+export const LIST_COLUMNS = `
   id, channel_id AS "channelId", title, episode_title AS "episodeTitle",
   season_number AS "seasonNumber", episode_number AS "episodeNumber", category,
-  image_url AS "imageUrl", start_at AS start, stop_at AS stop`
+  image_url AS "imageUrl", ${toIsoTimestampSql('start_at')} AS start,
+  ${toIsoTimestampSql('stop_at')} AS stop`
+
+// The programs of a hidden channel stay until the next successful guide import.
+export const VISIBLE_CHANNEL_CONDITION =
+  'channel_id NOT IN (SELECT id FROM channels WHERE is_hidden)'
 
 export async function findProgram (database, programId) {
   const { rows } = await database.query(
@@ -23,6 +26,7 @@ export async function listPrograms (database, { from, to, channelIds, limit }) {
     `SELECT ${LIST_COLUMNS}
      FROM programs
      WHERE stop_at > $1 AND start_at < $2 AND ($3::text[] IS NULL OR channel_id = ANY ($3))
+       AND ${VISIBLE_CHANNEL_CONDITION}
      ORDER BY start_at, channel_id
      LIMIT $4`,
     [from, to, channelIds, limit]
@@ -30,38 +34,15 @@ export async function listPrograms (database, { from, to, channelIds, limit }) {
   return rows
 }
 
-/** Returns the first programs that have not ended and whose title or episode title has `query`. */
-export async function searchPrograms (database, { query, now }) {
-  const normalizedQuery = normalizeTitle(query)
-  if (normalizedQuery === '') return []
-
-  const { rows } = await database.query(
-    `SELECT ${LIST_COLUMNS}
-     FROM programs
-     WHERE search_bigrams @> $1
-       AND (strpos(normalized_title, $2) > 0 OR strpos(normalized_episode_title, $2) > 0)
-       AND stop_at > $3
-     ORDER BY start_at, channel_id
-     LIMIT $4`,
-    [hashBigrams(normalizedQuery), normalizedQuery, now, MAX_SEARCH_RESULT_COUNT]
-  )
-  return rows
-}
-
 /** Returns the airings of the same episode, or of the same title when no episode is known. */
 export async function listOtherAirings (database, { programId, now }) {
   const { rows } = await database.query(
-    `SELECT airing.*
-     FROM programs AS original, LATERAL (
-       SELECT ${LIST_COLUMNS}
-       FROM programs
-       WHERE normalized_title = original.normalized_title
-         AND (original.episode_key IS NULL OR episode_key = original.episode_key)
-         AND id <> original.id
-         AND stop_at > $2
-     ) AS airing
-     WHERE original.id = $1
-     ORDER BY airing.start, airing."channelId"
+    `WITH original AS (SELECT normalized_title, episode_key FROM programs WHERE id = $1)
+     SELECT ${LIST_COLUMNS}
+     FROM programs JOIN original USING (normalized_title)
+     WHERE (original.episode_key IS NULL OR programs.episode_key = original.episode_key)
+       AND id <> $1 AND stop_at > $2 AND ${VISIBLE_CHANNEL_CONDITION}
+     ORDER BY start_at, channel_id
      LIMIT $3`,
     [programId, now, MAX_OTHER_AIRING_COUNT]
   )
@@ -91,7 +72,7 @@ export async function listCurrentPrograms (database, now) {
     const entry = entriesByChannelId.get(channelId) ?? { channelId, current: null, next: null }
     entriesByChannelId.set(channelId, entry)
     if (program.id === null) continue
-    if (program.start <= now) entry.current = program
+    if (new Date(program.start) <= now) entry.current = program
     else entry.next = program
   }
   return [...entriesByChannelId.values()]

@@ -2,9 +2,8 @@ import { Router } from 'express'
 
 import { ProblemError } from '#server/http/problem.js'
 import { willRecord } from '#server/schedules/planner/plan-recordings.js'
-import {
-  findProgram, listCurrentPrograms, listOtherAirings, listPrograms, searchPrograms
-} from './queries.js'
+import { findProgram, listCurrentPrograms, listOtherAirings, listPrograms } from './queries.js'
+import { searchPrograms } from './search-programs.js'
 
 // Serializing a longer list would block the event loop, which also copies video.
 const MAX_LISTED_PROGRAM_COUNT = 20_000
@@ -14,11 +13,10 @@ export function createGuideRouter ({ database, importer, planStore }) {
 
   function addScheduleState (program) {
     const entry = planStore.findEntry(program.id)
-    return {
-      ...program,
+    return Object.assign(program, {
       isScheduled: entry ? willRecord(entry) : false,
       scheduleId: entry?.scheduleId ?? null
-    }
+    })
   }
 
   async function requireProgram (programId) {

@@ -4,6 +4,7 @@ import { isDatabaseUnavailable } from '#server/database.js'
 import { toFieldErrors } from './field-errors.js'
 import { ProblemError } from './problem.js'
 
+const NOT_FOUND = { code: 'not_found', detail: 'The server has nothing at this address.' }
 // SQLSTATE class 22: a value that PostgreSQL cannot store, such as U+0000 or the year 0.
 const DATA_EXCEPTION_PATTERN = /^22[0-9A-Z]{3}$/
 
@@ -13,9 +14,7 @@ function describeError (error) {
     const errors = toFieldErrors(error.errors)
     return { code: 'validation_failed', detail: 'Some values are not valid.', errors }
   }
-  if (error.status === 404 || error.status === 405) {
-    return { code: 'not_found', detail: 'The server has nothing at this address.' }
-  }
+  if (error.status === 404 || error.status === 405) return NOT_FOUND
   if (error.status === 413) {
     return { code: 'payload_too_large', detail: 'The request is too large.' }
   }
@@ -30,7 +29,7 @@ function describeError (error) {
 }
 
 export function handleNotFound () {
-  throw new ProblemError({ code: 'not_found', detail: 'The server has nothing at this address.' })
+  throw new ProblemError(NOT_FOUND)
 }
 
 // Express recognises an error handler by its four parameters.

@@ -6,6 +6,8 @@ import OpenApiValidator from 'express-openapi-validator'
 export function createRequestValidator () {
   return OpenApiValidator.middleware({
     apiSpec: path.join(import.meta.dirname, '../../openapi.yaml'),
+    // Checking the document itself would delay the first request after every start.
+    validateApiSpec: false,
     validateRequests: { allErrors: true },
     validateSecurity: false,
     fileUploader: false

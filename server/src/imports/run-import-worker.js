@@ -3,7 +3,7 @@ import { Worker } from 'node:worker_threads'
 
 const IMPORT_TIMEOUT_MS = 60 * 60_000
 // A malformed guide that exhausts this heap ends the worker, and recordings continue.
-const RESOURCE_LIMITS = { maxOldGenerationSizeMb: 512, maxYoungGenerationSizeMb: 24 }
+const RESOURCE_LIMITS = { maxOldGenerationSizeMb: 512, maxYoungGenerationSizeMb: 12 }
 
 /**
  * @typedef {object} ImportResult

@@ -1,5 +1,7 @@
 // Control characters other than tab and line feed. PostgreSQL cannot store U+0000.
 const CONTROL_CHARACTER_PATTERN = /[^\P{Cc}\t\n]/gu
+// Any whitespace but a single space.
+const IRREGULAR_WHITESPACE_PATTERN = /\s{2,}|[^\S ]/g
 
 /** Returns `text` trimmed and without control characters, or null when nothing is left. */
 export function cleanText (text) {
@@ -8,7 +10,7 @@ export function cleanText (text) {
 
 /** Like `cleanText`, and replaces each run of whitespace with one space. */
 export function cleanLine (text) {
-  return cleanText(text?.replace(/\s+/g, ' '))
+  return cleanText(text?.replace(IRREGULAR_WHITESPACE_PATTERN, ' '))
 }
 
 export function isHttpUrl (text) {

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict'
 import { after, before, beforeEach, test } from 'node:test'
 
-import { addMinutes } from 'date-fns'
+import { addDays, addMinutes } from 'date-fns'
 
 import { insertChannel, insertProgram } from '#test/helpers/guide-factories.js'
 import { startTestServer } from '#test/helpers/test-server.js'
@@ -73,6 +73,19 @@ test('returns the programs that have not ended, by start', async () => {
   await addProgram({ title: 'Ended News', start: addMinutes(new Date(), -60) })
 
   assert.deepEqual(await searchTitles('news'), ['Current News', 'Later News'])
+})
+
+test('finds a program that starts next week', async () => {
+  await addProgram({ title: 'Cup Final', start: addDays(new Date(), 7) })
+
+  assert.deepEqual(await searchTitles('final'), ['Cup Final'])
+})
+
+test('omits the programs of a channel that left the playlist', async () => {
+  const { id: channelId } = await insertChannel(server.database, { isHidden: true })
+  await addProgram({ title: 'News', channelId })
+
+  assert.deepEqual(await searchTitles('news'), [])
 })
 
 test('returns at most 100 programs', async () => {
