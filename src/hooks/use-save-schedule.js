@@ -4,8 +4,8 @@ import { findChanges } from '#app/schedules/form-values.js'
 import { isStricterKeepPolicy } from '#app/schedules/keep-policy.js'
 import { countExpiringRecordings } from '#app/store/schedule-checks.js'
 import { showToast } from '#app/store/toast.js'
-import { useAsyncAction } from './use-async-action.js'
 import { useCapabilities } from './use-capabilities.js'
+import { useFormAction } from './use-form-action.js'
 import { usePlanChanges } from './use-plan-changes.js'
 import { usePrompt } from './use-prompt.js'
 
@@ -39,7 +39,7 @@ export function useSaveSchedule ({ schedule, form, onSaved }) {
     onSaved()
   }
 
-  const save = useAsyncAction(async (values) => {
+  const save = useFormAction(form, async (values) => {
     try {
       await saveChanges(findChanges(schedule, values))
     } catch (error) {

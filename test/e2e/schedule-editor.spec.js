@@ -65,6 +65,20 @@ test('every field reaches the server', async ({ page, app, server }) => {
   }])
 })
 
+test('the clock face sets a start time and a window of an hour', async ({ page, app }) => {
+  await app.open({ path: paths.newSchedule })
+  await page.getByRole('button', { name: 'From:' }).click()
+
+  // The numbers take no pointer events; the face below them reads the position.
+  for (const number of ['21', '15']) {
+    await page.getByRole('dialog').getByText(number, { exact: true }).last().click({ force: true })
+  }
+  await page.getByRole('button', { name: 'Set', exact: true }).click()
+
+  await expect(page.getByRole('button', { name: 'From: 21:15' })).toBeVisible()
+  await expect(page.getByRole('button', { name: 'Until: 22:15' })).toBeVisible()
+})
+
 test('the preview follows the title as it is typed', async ({ page, app, server }) => {
   await addSimultaneousPrograms(server, ['Chess Open', 'Chess Club'])
   await app.open({ path: paths.newSchedule })
@@ -75,6 +89,17 @@ test('the preview follows the title as it is typed', async ({ page, app, server 
   await page.getByRole('button', { name: 'Matches 1 program' }).click()
 
   await expect(page.getByRole('dialog').getByText('Chess Club')).toBeVisible()
+})
+
+test('an error at the days scrolls into view', async ({ page, app, server }) => {
+  const schedule = await addSeries(server, 'Chess Open', { type: 'custom', days: [1] })
+  await app.open({ path: paths.schedule(schedule.id) })
+  await page.getByRole('checkbox', { name: 'Monday' }).click()
+  await page.getByRole('button', { name: 'Delete schedule' }).scrollIntoViewIfNeeded()
+
+  await pressSave(page)
+
+  await expect(page.getByText('Choose at least one day')).toBeInViewport()
 })
 
 test('a field error from the server appears at its field', async ({ page, app, server }) => {

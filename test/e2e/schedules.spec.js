@@ -54,6 +54,20 @@ test('a swipe deletes a schedule after confirmation', async ({ page, app, server
   expect(await server.client.listSchedules()).toEqual([])
 })
 
+test('a row opens its schedule after a swipe was cancelled', async ({ page, app, server }) => {
+  await addSeries(server, 'Chess Open')
+  await app.open({ path: paths.schedules })
+  const row = page.getByRole('button', { name: 'Chess Open' })
+  await dragRowLeft(page, row)
+  await page.mouse.up()
+  await page.getByRole('button', { name: 'Cancel' }).click()
+  await expect(page.getByRole('switch', { name: 'Chess Open active' })).toBeEnabled()
+
+  await row.click()
+
+  await expect(page.getByRole('textbox', { name: 'Name' })).toHaveValue('Chess Open')
+})
+
 test('a save without a tuner can give up the other program', async ({ page, app, server }) => {
   await addSimultaneousPrograms(server, ['Chess Open', 'Opera Gala'])
   await addSeries(server, 'Chess Open')

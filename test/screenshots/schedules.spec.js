@@ -94,6 +94,25 @@ test.describe('without demo data', () => {
     await saveScreenshot('schedule-editor-server-error')
   })
 
+  test('read-only values on a 12-hour clock', async ({ page, app, saveScreenshot }) => {
+    const standIns = { clock: { is24Hour: false } }
+    await app.open({ path: paths.schedules, serverKinds: ['argus'], standIns })
+    await page.getByRole('button', { name: 'Weekend racing' }).click()
+    await enterWindowTime(page, { label: 'Until', time: '12:30 AM' })
+    await saveScreenshot('schedule-editor-read-only')
+
+    await page.getByRole('button', { name: 'From:' }).click()
+    await saveScreenshot('schedule-editor-clock-12-hour')
+    await page.getByRole('button', { name: 'Type the time' }).click()
+    await page.getByRole('textbox', { name: 'Time' }).fill('8:15')
+    await page.getByRole('button', { name: 'Set', exact: true }).click()
+    await saveScreenshot('schedule-editor-typed-time')
+    await page.getByRole('button', { name: 'Close' }).click()
+
+    await page.getByRole('button', { name: 'Delete schedule' }).scrollIntoViewIfNeeded()
+    await saveScreenshot('schedule-editor-server-rules')
+  })
+
   test('list states', async ({ page, app, server, saveScreenshot }) => {
     server.faults.noAnswer = true
     await app.open({ path: paths.schedules })

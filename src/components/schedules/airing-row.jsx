@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import { ChannelLogo } from '#app/components/common/channel-logo.jsx'
 import { ListRow } from '#app/components/common/list-row.jsx'
@@ -13,13 +13,17 @@ export function AiringRow ({ airing, airingsById, channel, onPress }) {
 
   return (
     <ListRow
-      title={airing.title}
-      subtitle={joinLabels(channel?.displayName, formatEpisodeLabel(airing))}
       leading={<ChannelLogo channel={channel} />}
-      trailing={<Text variant='secondary' style={styles.time}>{formatTime(airing.start)}</Text>}
       onPress={onPress && (() => onPress(airing))}
       style={styles.row}
     >
+      <View style={styles.titleLine}>
+        <Text numberOfLines={2} style={styles.title}>{airing.title}</Text>
+        <Text variant='secondary'>{formatTime(airing.start)}</Text>
+      </View>
+      <Text variant='metadata' numberOfLines={1}>
+        {joinLabels(channel?.displayName, formatEpisodeLabel(airing))}
+      </Text>
       <AiringStatus airing={airing} airingsById={airingsById} />
     </ListRow>
   )
@@ -27,5 +31,6 @@ export function AiringRow ({ airing, airingsById, channel, onPress }) {
 
 const styles = StyleSheet.create({
   row: { alignItems: 'flex-start' },
-  time: { paddingTop: spacing.xxs }
+  titleLine: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
+  title: { flex: 1 }
 })

@@ -29,18 +29,12 @@ export function ScheduleForm ({ title, schedule }) {
     useSaveSchedule({ schedule, form, onSaved: closePage })
   const [isDeleteDialogOpen, setIsDeleteDialogOpen] = useState(false)
 
-  function dismissChangeBanner () {
-    acknowledgeChange()
-    save.reset()
-  }
-
-  const isErrorExplained = wasChangedElsewhere && save.error?.code === 'schedule_modified'
   const saveButton = (
     <HeaderButton
       label='Save'
       loading={save.isPending}
       disabled={isOffline}
-      onPress={form.handleSubmit((values) => save.run(values))}
+      onPress={save.handleSubmit}
     />
   )
   const footer = canPreviewSchedule && !isOffline &&
@@ -54,10 +48,10 @@ export function ScheduleForm ({ title, schedule }) {
           title='Changed on another device'
           message='Your edits are kept. Check the other fields, then save.'
           actionLabel='OK'
-          onAction={dismissChangeBanner}
+          onAction={acknowledgeChange}
         />
       )}
-      {!isErrorExplained && <InlineMessage message={save.error?.message} style={styles.error} />}
+      <InlineMessage message={save.error?.message} style={styles.error} />
       <ScheduleFields schedule={schedule} form={form}>
         {Boolean(schedule.id) && (
           <Button

@@ -14,6 +14,7 @@ import { ScheduleSwitch } from './schedule-switch.jsx'
 import { SwipeToDelete } from './swipe-to-delete.jsx'
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }]
+const SWITCH_COLUMN_WIDTH = 72
 
 export const ScheduleRow = memo(function ScheduleRow ({
   schedule, channelName, nextRunText, nextRunColor, onToggle, onDelete
@@ -23,14 +24,13 @@ export const ScheduleRow = memo(function ScheduleRow ({
   const isOffline = useIsOffline()
   const colorStyle = { backgroundColor: colors.background, borderColor: colors.divider }
 
-  return (
-    // The key stops the list from recycling a swiped or saving row for another schedule.
-    <SwipeToDelete key={schedule.id} disabled={isOffline} onDelete={() => onDelete(schedule)}>
+  function renderContent ({ isSwiped }) {
+    return (
       <View style={[styles.row, colorStyle]}>
         <Touchable
           accessibilityActions={isOffline ? [] : ACCESSIBILITY_ACTIONS}
           onAccessibilityAction={() => onDelete(schedule)}
-          onPress={() => navigate(paths.schedule(schedule.id))}
+          onPress={() => !isSwiped && navigate(paths.schedule(schedule.id))}
           style={styles.summary}
         >
           <Text variant='heading' numberOfLines={2}>{schedule.name}</Text>
@@ -40,25 +40,35 @@ export const ScheduleRow = memo(function ScheduleRow ({
           </View>
           <Text variant='metadata' color={nextRunColor}>{nextRunText}</Text>
         </Touchable>
-        <ScheduleSwitch schedule={schedule} disabled={isOffline} onToggle={onToggle} />
+        <View style={styles.switch}>
+          <ScheduleSwitch
+            schedule={schedule}
+            disabled={isOffline || isSwiped}
+            onToggle={onToggle}
+          />
+        </View>
       </View>
+    )
+  }
+
+  return (
+    // The key stops the list from recycling a swiped or saving row for another schedule.
+    <SwipeToDelete key={schedule.id} disabled={isOffline} onDelete={() => onDelete(schedule)}>
+      {renderContent}
     </SwipeToDelete>
   )
 })
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingRight: PAGE_MARGIN,
-    borderBottomWidth: 1
-  },
+  row: { justifyContent: 'center', borderBottomWidth: 1 },
   summary: {
-    flex: 1,
     gap: spacing.xxs,
-    paddingHorizontal: PAGE_MARGIN,
+    paddingLeft: PAGE_MARGIN,
+    paddingRight: SWITCH_COLUMN_WIDTH,
     paddingVertical: spacing.md
   },
+  // Above the summary, so that the ripple fills the row and TalkBack finds two controls.
+  switch: { position: 'absolute', right: spacing.sm, paddingHorizontal: spacing.sm },
   rule: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   channel: { flex: 1 }
 })

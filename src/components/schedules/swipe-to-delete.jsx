@@ -1,4 +1,4 @@
-import { useRef } from 'react'
+import { useRef, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable'
 import { useTheme } from 'react-native-paper'
@@ -7,10 +7,14 @@ import { Icon } from '#app/components/common/icon.jsx'
 import { Text } from '#app/components/common/text.jsx'
 import { spacing } from '#app/styles/metrics.js'
 
-/** Calls `onDelete`, which asks for confirmation, when `children` are swiped to the left. */
+/**
+ * Calls `onDelete`, which asks for confirmation, after a swipe to the left. `children` is a
+ * function of `{ isSwiped }`, so that the release of a swipe need not count as a press.
+ */
 export function SwipeToDelete ({ disabled, onDelete, children }) {
   const { colors } = useTheme()
   const swipeableRef = useRef(null)
+  const [isSwiped, setIsSwiped] = useState(false)
 
   function handleOpen () {
     swipeableRef.current?.close()
@@ -32,9 +36,11 @@ export function SwipeToDelete ({ disabled, onDelete, children }) {
       enabled={!disabled}
       overshootRight={false}
       renderRightActions={renderAction}
+      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
       onSwipeableOpen={handleOpen}
+      onSwipeableClose={() => setIsSwiped(false)}
     >
-      {children}
+      {children({ isSwiped })}
     </ReanimatedSwipeable>
   )
 }
