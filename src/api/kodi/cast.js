@@ -8,6 +8,9 @@ import { WINDOW_IDS } from './window-ids.js'
 
 // Long enough for a NAS to spin up its disks.
 const START_TIMEOUT_MS = 30_000
+// Android suspends a cast while the app is in the background. Once the viewer has watched this
+// much from the start, resuming would be an unexpected jump.
+const LATEST_RESUME_SEC = 60
 
 /**
  * Plays `url` from `positionSec` and resolves with the status once the position advances.
@@ -30,9 +33,12 @@ export async function castMedia (session, { url, positionSec }) {
 
   const status = await waitForStatus(session.readStatus, hasOutcome, START_TIMEOUT_MS)
   if (!hasStarted(status)) throw createPlaybackError(file)
+  if (!positionSec || status.player.positionSec > LATEST_RESUME_SEC) return status
 
   // `options.resume` of `Player.Open` corrupts the clock of a .ts file on Kodi 20.
-  return positionSec > 0 ? seekTo(session, positionSec) : status
+  const resumedStatus = await seekTo(session, positionSec)
+  if (!resumedStatus.player) throw createPlaybackError(file)
+  return resumedStatus
 }
 
 /**

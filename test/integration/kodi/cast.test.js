@@ -1,3 +1,4 @@
+import { castMedia } from '#app/api/kodi/cast.js'
 import { startFakeKodi } from '#test/helpers/fake-kodi.js'
 
 const url = 'smb://nas/tv/Night Tram #1.ts'
@@ -79,6 +80,18 @@ test('does not try to resume a stream that cannot seek', async () => {
   const { kodi, client } = await startFakeKodi()
 
   await client.castMedia({ url: 'rtsp://nas/stream', positionSec: 600 })
+
+  expect(kodi.listCalls('Player.Seek')).toEqual([])
+})
+
+test('does not resume when the app returns to a video that has played for minutes', async () => {
+  const { kodi, client, connection } = await startFakeKodi()
+  async function readStatus () {
+    const status = await client.getStatus()
+    return { ...status, player: status.player && { ...status.player, positionSec: 300 } }
+  }
+
+  await castMedia({ connection, readStatus }, { url, positionSec: 1390 })
 
   expect(kodi.listCalls('Player.Seek')).toEqual([])
 })
