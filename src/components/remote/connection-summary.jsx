@@ -36,7 +36,7 @@ export function ConnectionSummary () {
 function describeConnection ({ isConnected, error }) {
   if (error) return { title: ERROR_TITLES[error.code] ?? 'Not connected', message: error.message }
   if (!isConnected) return { title: 'Connecting', message: 'Waiting for Kodi to answer' }
-  return { title: 'Nothing playing', message: 'Send a recording or a live channel to this TV.' }
+  return { title: 'Nothing playing', message: 'Pick a recording or a live channel' }
 }
 
 const styles = StyleSheet.create({

@@ -5,6 +5,8 @@ import { ArrowKey } from './arrow-key.jsx'
 import { CornerKey } from './corner-key.jsx'
 import { SelectKey } from './select-key.jsx'
 
+const KEY_GAP = 6
+
 export function DirectionPad () {
   return (
     <View style={styles.pad}>
@@ -26,8 +28,6 @@ export function DirectionPad () {
     </View>
   )
 }
-
-const KEY_GAP = 6
 
 const styles = StyleSheet.create({
   pad: { flexGrow: 1, maxHeight: 312, gap: KEY_GAP },

@@ -4,6 +4,7 @@ import { useSelector } from 'react-redux'
 import { IconButton } from '#app/components/common/icon-button.jsx'
 import { LiveHeading } from '#app/components/common/live-heading.jsx'
 import { Text } from '#app/components/common/text.jsx'
+import { useIsLandscape } from '#app/hooks/use-is-landscape.js'
 import { useKodiCommand } from '#app/hooks/use-kodi-command.js'
 import { useNowPlayingTitles } from '#app/hooks/use-now-playing-titles.js'
 import { selectKodiStatus } from '#app/store/kodi.js'
@@ -15,6 +16,7 @@ export function NowPlaying () {
   const sendCommand = useKodiCommand()
   const { player, isFullscreen } = useSelector(selectKodiStatus)
   const { title, subtitle } = useNowPlayingTitles()
+  const titleLineCount = useIsLandscape() ? 2 : 1
   const { isPaused } = player
 
   return (
@@ -22,7 +24,7 @@ export function NowPlaying () {
       <View style={styles.header}>
         <View style={styles.lines}>
           <LiveHeading title={isPaused ? 'Paused' : 'Now playing'} hasDot={!isPaused} />
-          <Text variant='title' numberOfLines={1} style={styles.title}>{title}</Text>
+          <Text variant='title' numberOfLines={titleLineCount} style={styles.title}>{title}</Text>
           <Text variant='secondary' numberOfLines={1}>{subtitle}</Text>
         </View>
         {!isFullscreen && (
