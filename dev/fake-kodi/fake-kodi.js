@@ -11,11 +11,15 @@ const METHODS = { ...APPLICATION_METHODS, ...GUI_METHODS, ...PLAYER_METHODS }
 /**
  * Creates a stand-in for Kodi's JSON-RPC interface. `npm run test:kodi` compares it with real
  * Kodi 20; the differences of the older versions come from Kodi's source code.
- * @param {{ version?: 12 | 13 | 17 | 20, login?: { username: string, password: string } }} options
- *   Without `login` it accepts every request.
+ * @param {{ version?: 12 | 13 | 17 | 20, login: { username: string, password: string } }} options
  */
-export function createFakeKodi ({ version = 20, login } = {}) {
-  const defaultSwitches = { version, isConnectionDropped: false, isFileMissing: false }
+export function createFakeKodi ({ version = 20, login }) {
+  const defaultSwitches = {
+    version,
+    isConnectionDropped: false,
+    isFileMissing: false,
+    isLoginRejected: false
+  }
   const switches = { ...defaultSwitches }
   const state = createState()
   const requestBodies = []
@@ -25,7 +29,7 @@ export function createFakeKodi ({ version = 20, login } = {}) {
     const { body } = request
     requestBodies.push(body)
     if (switches.isConnectionDropped) return request.socket.destroy()
-    if (login && !hasLogin(request, login)) return response.status(401).end()
+    if (switches.isLoginRejected || !hasLogin(request, login)) return response.status(401).end()
     if (!request.is('json')) return response.status(415).end()
 
     const answerCall = (call) => executeCall(call, { state, switches })
