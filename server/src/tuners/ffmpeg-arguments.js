@@ -22,13 +22,12 @@ export function buildFfmpegArguments ({
   channel, variantIndex, isFullProbe, timestampOffsetMs, timeoutMs
 }) {
   const input = variantIndex === null ? '0' : `0:p:${variantIndex}`
-  const timeoutOption = /^(rtsps?|rtp|udp):/i.test(channel.streamUrl) ? '-timeout' : '-rw_timeout'
 
   return [
     '-nostdin',
     '-loglevel', 'error',
     '-protocol_whitelist', PROTOCOL_WHITELIST.join(','),
-    timeoutOption, String(timeoutMs * 1000),
+    ...buildTimeoutArguments(channel.streamUrl, timeoutMs),
     '-analyzeduration', String(isFullProbe ? FULL_PROBE_US : SHORT_PROBE_US),
     ...buildHeaderArguments(channel),
     '-i', channel.streamUrl,
@@ -43,12 +42,18 @@ export function buildFfmpegArguments ({
   ]
 }
 
+// ffmpeg exits when it is given an option that the protocol does not have.
+function buildTimeoutArguments (streamUrl, timeoutMs) {
+  if (/^rtp:/i.test(streamUrl)) return []
+  const option = /^(rtsps?|udp):/i.test(streamUrl) ? '-timeout' : '-rw_timeout'
+  return [option, String(timeoutMs * 1000)]
+}
+
 function buildHeaderArguments ({ streamUrl, requestHeaders }) {
   const headerLines = Object.entries(requestHeaders)
     .map(([name, value]) => `${name}: ${value}`)
     .filter((line) => !/\p{Control}/u.test(line))
 
-  // ffmpeg exits when it is given an option that the protocol does not have.
   if (headerLines.length === 0 || !/^https?:/i.test(streamUrl)) return []
   return ['-headers', `${headerLines.join('\r\n')}\r\n`]
 }
