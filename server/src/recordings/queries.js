@@ -1,9 +1,13 @@
+import { toIsoTimestampSql } from '#server/iso-timestamp-sql.js'
+
 const LIST_COLUMNS = `
   recordings.id, title, episode_title AS "episodeTitle", season_number AS "seasonNumber",
   episode_number AS "episodeNumber", channel_id AS "channelId",
   channels.display_name AS "channelName", schedule_id AS "scheduleId",
-  start_at AS start, stop_at AS stop,
-  program_start_at AS "programStart", program_stop_at AS "programStop",
+  ${toIsoTimestampSql('start_at')} AS start,
+  ${toIsoTimestampSql('stop_at')} AS stop,
+  ${toIsoTimestampSql('program_start_at')} AS "programStart",
+  ${toIsoTimestampSql('program_stop_at')} AS "programStop",
   status, failure_reason AS "failureReason", relative_path AS "relativePath",
   file_size_bytes AS "fileSizeBytes", video_token AS "videoToken",
   thumbnail_token AS "thumbnailToken", last_position_sec AS "lastPositionSec",
@@ -61,6 +65,16 @@ export async function updatePlaybackState (database, { recordingId, isWatched, l
      WHERE id = $1`,
     [recordingId, isWatched, lastPositionSec]
   )
+}
+
+/** Tells whether a later recording took this one's path after its file was removed by hand. */
+export async function isPathReused (database, recordingId) {
+  const { rowCount } = await database.query(
+    `SELECT FROM recordings JOIN recordings AS later USING (relative_path)
+     WHERE recordings.id = $1 AND later.start_at > recordings.start_at`,
+    [recordingId]
+  )
+  return rowCount > 0
 }
 
 export async function deleteRecordingRow (database, recordingId) {

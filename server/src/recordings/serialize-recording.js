@@ -3,9 +3,27 @@ import path from 'node:path'
 const MEDIA_PATH = '/api/v1/media'
 
 /** Converts a row of `queries.js` to the API's Recording. */
-export function serializeRecording ({ relativePath, videoToken, thumbnailToken, ...row }, config) {
+export function serializeRecording (row, config) {
+  const { relativePath, videoToken, thumbnailToken } = row
   return {
-    ...row,
+    id: row.id,
+    title: row.title,
+    episodeTitle: row.episodeTitle,
+    seasonNumber: row.seasonNumber,
+    episodeNumber: row.episodeNumber,
+    description: row.description,
+    channelId: row.channelId,
+    channelName: row.channelName,
+    scheduleId: row.scheduleId,
+    start: row.start,
+    stop: row.stop,
+    programStart: row.programStart,
+    programStop: row.programStop,
+    status: row.status,
+    failureReason: row.failureReason,
+    lastPositionSec: row.lastPositionSec,
+    isWatched: row.isWatched,
+    fileSizeBytes: row.fileSizeBytes,
     filePath: relativePath ? buildFilePath(relativePath, config) : '',
     httpUrl: relativePath && `${MEDIA_PATH}/recordings/${videoToken}/recording.ts`,
     thumbnailUrl: thumbnailToken && `${MEDIA_PATH}/thumbnails/${thumbnailToken}/thumbnail.jpg`
@@ -26,6 +44,6 @@ export function serializeActiveRecording (row, session) {
 }
 
 function buildFilePath (relativePath, { recordingsUncPath, recordingsDirectory }) {
-  if (recordingsUncPath) return path.win32.join(recordingsUncPath, relativePath)
-  return path.resolve(recordingsDirectory, relativePath)
+  if (recordingsUncPath) return `${recordingsUncPath}/${relativePath}`.replaceAll('/', '\\')
+  return path.join(recordingsDirectory, relativePath)
 }
