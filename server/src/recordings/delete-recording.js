@@ -1,6 +1,6 @@
 import { ProblemError } from '#server/http/problem.js'
 
-import { deleteRecordingRow, findRecording } from './queries.js'
+import { deleteRecordingRow, findRecording, isPathReused } from './queries.js'
 import { deleteRecordingFiles } from './recording-files.js'
 import { requireRecording } from './require-recording.js'
 
@@ -17,7 +17,7 @@ export async function deleteRecording ({ database, config, recordingId, alsoDele
     })
   }
 
-  if (alsoDeleteFile && relativePath) {
+  if (alsoDeleteFile && relativePath && !await isPathReused(database, recordingId)) {
     try {
       await deleteRecordingFiles(config.recordingsDirectory, relativePath)
     } catch (error) {

@@ -1,3 +1,5 @@
+import { clamp } from 'date-fns'
+
 import { createCapture } from './capture.js'
 import { classifyFileError } from './gap-reasons.js'
 import { appendGap } from './gaps.js'
@@ -43,8 +45,9 @@ export function startRecordingSession ({ recording, services, shutdownSignal }) 
 
     await inspectFile()
     const outcome = determineOutcome(recording)
-    const stopMs = Math.min(recording.recordedUntilMs ?? Date.now(), recording.stop)
-    Object.assign(recording, outcome, { stop: new Date(stopMs) })
+    const { start, stop, recordedUntilMs } = recording
+    Object.assign(recording, outcome)
+    recording.stop = clamp(recordedUntilMs ?? Date.now(), { start, end: stop })
     logger.info(outcome, 'Recording ended')
     await saveAndReplan()
   }

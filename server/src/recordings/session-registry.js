@@ -15,7 +15,7 @@ export function createSessionRegistry ({ services, shutdownSignal }) {
     sessionsByProgramId.set(recording.programId, session)
 
     const cleanup = cleanUpSession(session)
-      .catch((error) => logger.error({ err: error }, 'Finishing a recording failed'))
+      .catch((error) => logger.error({ err: error }, 'Creating a thumbnail failed'))
       .finally(() => pendingCleanups.delete(cleanup))
     pendingCleanups.add(cleanup)
     return session

@@ -103,6 +103,17 @@ test('alsoDeleteFile keeps the other recordings of the title', async (t) => {
   assert.deepEqual(await readdir(path.dirname(filePath)), ['2-thumb.jpg', '2.ts'])
 })
 
+test('alsoDeleteFile keeps a later recording that has taken the same path', async (t) => {
+  const server = await startRecorderServer(t)
+  const relativePath = 'News/1.ts'
+  const { id, start } = await insertRecording(server, { relativePath })
+  const { filePath } = await insertRecording(server, { relativePath, start: addMinutes(start, 5) })
+
+  await server.api.delete(`/recordings/${id}?alsoDeleteFile=true`).expect(204)
+
+  assert.ok(existsSync(filePath))
+})
+
 test('deletes a recording whose directory is already gone', async (t) => {
   const server = await startRecorderServer(t)
   const { id, filePath } = await insertRecording(server)
