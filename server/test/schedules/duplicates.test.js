@@ -82,6 +82,16 @@ test('a series created during an airing records its remainder and the whole repe
   assert.deepEqual(listStatuses(plan, programs), ['scheduled', 'scheduled'])
 })
 
+test('a series created during a simulcast records only one of the two channels', () => {
+  const now = createDate('20:30')
+  const simulcast = buildProgram({ episodeKey: 's1e1', channelId: 'two' })
+  const schedules = [buildSchedule({ lastModified: now })]
+
+  const plan = createPlan({ schedules, programs: [premiere, simulcast], now })
+
+  assert.deepEqual(plan.map(({ status }) => status).sort(), ['duplicate', 'scheduled'])
+})
+
 test('an active recording that missed the start does not make the repeat a duplicate', () => {
   const schedule = buildSchedule()
   const now = createDate('20:30')

@@ -59,6 +59,7 @@ function createAiring ({ program, recording, scheduleIndex, nowMs }) {
     guideProgramId: program.id,
     startMs,
     stop: program.stop,
+    hasStarted: startMs <= nowMs,
     missesStart: earliestStartMs > startMs + LATE_START_TOLERANCE_MS,
     scheduleIndex,
     scheduleIds: [],

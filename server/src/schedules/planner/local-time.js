@@ -1,6 +1,6 @@
 const WEEKDAYS = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat']
 
-// Constructing a formatter takes about 50 times as long as using one.
+// Constructing a formatter is much slower than using one.
 const formattersByTimeZone = new Map()
 
 function getFormatter (timeZone) {

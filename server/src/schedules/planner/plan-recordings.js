@@ -1,5 +1,6 @@
 import { collectAirings } from './airings.js'
 import { assignPadding } from './padding.js'
+import { assignStatuses } from './statuses.js'
 import { createTunerTimeline } from './tuner-timeline.js'
 
 /**
@@ -81,50 +82,4 @@ function getInterval ({ program, recording, startMs, stop }, nowMs) {
     startMs: recording ? nowMs : Math.max(startMs, nowMs),
     stopMs: Math.max(stop.getTime(), recording?.extendedStop?.getTime() ?? 0, nowMs)
   }
-}
-
-function assignStatuses (decisions, { history, cancelledProgramIds, timeline }) {
-  const recordedEpisodeKeys = new Set(
-    history.filter(({ status }) => status === 'complete').map(({ episodeKey }) => episodeKey)
-  )
-  const programIdsByEpisodeKey = new Map()
-
-  function isDuplicate ({ program: { episodeKey }, skipsDuplicates, wasRequestedOnAir }) {
-    if (episodeKey === null || !skipsDuplicates) return false
-    if (recordedEpisodeKeys.has(episodeKey)) return true
-    return programIdsByEpisodeKey.has(episodeKey) && !wasRequestedOnAir
-  }
-
-  for (const { airing, entry, interval } of decisions) {
-    if (cancelledProgramIds.has(entry.programId) || cancelledProgramIds.has(entry.guideProgramId)) {
-      entry.status = 'cancelled'
-    } else if (airing.recording) {
-      entry.status = 'recording'
-    } else if (isDuplicate(airing)) {
-      entry.status = 'duplicate'
-    } else {
-      entry.conflictingProgramIds = listProgramIds(timeline.findBusyPeriods(interval))
-      if (entry.conflictingProgramIds.length > 0) entry.status = 'conflict'
-    }
-    if (!willRecord(entry)) continue
-
-    timeline.addReservation(interval)
-    if (entry.episodeKey !== null && !airing.missesStart) {
-      programIdsByEpisodeKey.set(entry.episodeKey, entry.programId)
-    }
-  }
-
-  for (const { entry } of decisions) {
-    if (entry.status === 'conflict' || entry.status === 'duplicate') {
-      entry.replacementProgramId = programIdsByEpisodeKey.get(entry.episodeKey) ?? null
-    }
-  }
-}
-
-function listProgramIds (busyPeriods) {
-  const programIds = new Set()
-  for (const period of busyPeriods) {
-    for (const programId of period.programIds) programIds.add(programId)
-  }
-  return [...programIds]
 }
