@@ -79,6 +79,21 @@ test('the clock face sets a start time and a window of an hour', async ({ page, 
   await expect(page.getByRole('button', { name: 'Until: 22:15' })).toBeVisible()
 })
 
+test('a 12-hour clock face tells noon from midnight', async ({ page, app }) => {
+  await app.open({ path: paths.newSchedule, standIns: { clock: { is24Hour: false } } })
+  const sheet = page.getByRole('dialog')
+
+  for (const [hour, period] of [['12', 'PM'], ['12', 'AM'], ['9', 'AM'], ['3', 'PM']]) {
+    await page.getByRole('button', { name: 'From:' }).click()
+    await sheet.getByRole('button', { name: 'Set' }).click({ trial: true })
+    await sheet.getByText(period, { exact: true }).click({ force: true })
+    await sheet.getByText(hour, { exact: true }).click({ force: true })
+    await sheet.getByRole('button', { name: 'Set' }).click()
+
+    await expect(page.getByRole('button', { name: 'From:' })).toHaveText(`${hour}:00 ${period}`)
+  }
+})
+
 test('the preview follows the title as it is typed', async ({ page, app, server }) => {
   await addSimultaneousPrograms(server, ['Chess Open', 'Chess Club'])
   await app.open({ path: paths.newSchedule })

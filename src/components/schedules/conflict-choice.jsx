@@ -32,12 +32,12 @@ export function ConflictChoice ({ conflictIds, initialAiringsById, onClose }) {
     setChosenProgramId(null)
   })
 
-  const day = formatInlineDay(airings[0].start)
+  const subject = `${airings[0].title} (${formatInlineDay(airings[0].start)})`
   return (
     <ConfirmDialog
       visible
       title='No tuner free'
-      message={`Too many programs overlap (${day}). Which one do you give up?`}
+      message={`${subject} cannot be recorded as planned. Choose one airing to give up.`}
       cancelLabel='Later'
       confirmLabel='Give up'
       loading={cancellation.isPending}
