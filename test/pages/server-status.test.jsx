@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native'
 
+import { ApiError } from '#app/api/api-error.js'
 import { paths } from '#app/navigation/paths.js'
 import { advanceTime, renderApp } from '#test/helpers/render-app.jsx'
 
@@ -39,4 +40,25 @@ test('stops polling while another page covers it', async () => {
   await advanceTime(10_000)
 
   expect(client.getStatus).not.toHaveBeenCalled()
+})
+
+test('stops polling once the server refuses the login', async () => {
+  const { client } = await renderStatus()
+  client.getStatus.mockRejectedValue(new ApiError({ code: 'unauthorized', message: 'Refused' }))
+  await advanceTime(4000)
+  client.getStatus.mockClear()
+
+  await advanceTime(10_000)
+
+  expect(client.getStatus).not.toHaveBeenCalled()
+})
+
+test('does not claim to show saved data when it has none', async () => {
+  const rejectRequest = () => Promise.reject(new ApiError({ code: 'unreachable', message: 'Down' }))
+  const client = { getStatus: rejectRequest, pingServer: rejectRequest }
+
+  await renderApp({ path: paths.serverStatus, client })
+
+  expect(await screen.findByText('No connection')).toBeOnTheScreen()
+  expect(screen.queryByText('Showing saved data')).toBeNull()
 })

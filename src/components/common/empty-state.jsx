@@ -13,7 +13,7 @@ export function EmptyState ({ icon, title, message, refreshControl, children }) 
       refreshControl={refreshControl}
       contentContainerStyle={styles.content}
     >
-      <LivePanel style={styles.panel}>
+      <LivePanel bordered style={styles.panel}>
         <Icon name={icon} size={40} color='text' />
       </LivePanel>
       <Text role='heading' variant='title' style={styles.text}>{title}</Text>

@@ -6,10 +6,10 @@ import { liveTheme } from '#app/styles/themes.js'
 import { LivePanelBackground } from './live-panel-background.jsx'
 
 /** The dark panel for what is happening now. Its children receive the live theme. */
-export function LivePanel ({ style, children, ...viewProps }) {
+export function LivePanel ({ bordered, style, children, ...viewProps }) {
   return (
     <ThemeProvider theme={liveTheme}>
-      <View style={[styles.panel, style]} {...viewProps}>
+      <View style={[styles.panel, bordered && styles.bordered, style]} {...viewProps}>
         <LivePanelBackground />
         {children}
       </View>
@@ -22,5 +22,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: PAGE_MARGIN,
     paddingVertical: spacing.md,
     backgroundColor: liveTheme.colors.background
-  }
+  },
+  bordered: { borderWidth: 1, borderColor: liveTheme.colors.border }
 })

@@ -3,8 +3,7 @@ import { StyleSheet, View } from 'react-native'
 import { LiveHeading } from '#app/components/common/live-heading.jsx'
 import { LivePanel } from '#app/components/common/live-panel.jsx'
 import { Text } from '#app/components/common/text.jsx'
-import { joinLabels } from '#app/formatting/labels.js'
-import { formatCount } from '#app/formatting/numbers.js'
+import { formatTunerUsage } from '#app/formatting/tuners.js'
 import { useIsOffline } from '#app/hooks/use-is-offline.js'
 import { spacing } from '#app/styles/metrics.js'
 
@@ -14,7 +13,7 @@ export function TunersPanel ({ tuners, tunerCount }) {
   const usedCount = tunerCount === null ? tuners.length : `${tuners.length}/${tunerCount}`
 
   return (
-    <LivePanel style={styles.panel}>
+    <LivePanel bordered style={styles.panel}>
       <LiveHeading
         title='Tuners in use'
         hasDot={tuners.length > 0 && !isOffline}
@@ -28,13 +27,6 @@ export function TunersPanel ({ tuners, tunerCount }) {
       ))}
       {tuners.length === 0 && <Text variant='secondary'>Nothing is being recorded or watched</Text>}
     </LivePanel>
-  )
-}
-
-function formatTunerUsage ({ recordingTitles, liveStreamCount }) {
-  return joinLabels(
-    recordingTitles.length > 0 && `Recording ${recordingTitles.join(', ')}`,
-    liveStreamCount > 0 && formatCount(liveStreamCount, 'live viewer')
   )
 }
 

@@ -7,7 +7,7 @@ import { spacing } from '#app/styles/metrics.js'
 
 export function Wordmark () {
   return (
-    <LivePanel style={styles.panel}>
+    <LivePanel bordered style={styles.panel}>
       <View style={styles.row}>
         <LiveDot size={14} />
         <Text role='heading' variant='title' allowFontScaling={false} style={styles.name}>

@@ -1,7 +1,7 @@
 import fc from 'fast-check'
 
 import { formatOrigin } from '#app/api/transport.js'
-import { parseAddress } from '#app/settings/addresses.js'
+import { isIpAddress, parseAddress } from '#app/settings/addresses.js'
 
 test.each([
   ['nas', { host: 'nas', port: null }],
@@ -30,4 +30,12 @@ test('recovers the host and port of any origin, whatever its case and padding', 
   fc.assert(fc.property(addresses, (address) => {
     expect(parseAddress(` ${formatOrigin(address).toUpperCase()}/ `)).toEqual(address)
   }), { seed: 1 })
+})
+
+test.each([
+  ['192.168.1.20', true],
+  ['fd00::1', true],
+  ['nas1', false]
+])('isIpAddress(%s) is %s', (host, expected) => {
+  expect(isIpAddress(host)).toBe(expected)
 })

@@ -1,0 +1,44 @@
+import { paths } from '#app/navigation/paths.js'
+import { expect, test } from '#test/fixtures/test.js'
+
+test.beforeEach(async ({ app, page }) => {
+  await app.open({ path: paths.serverStatus })
+  await expect(page.getByRole('heading', { name: 'Disk' })).toBeVisible()
+})
+
+test('a launch without the server shows saved data and its age', async ({ app, page, server }) => {
+  server.faults.droppedConnection = true
+
+  await app.restart()
+
+  await expect(page.getByRole('status')).toHaveText(/Showing saved dataUpdated (just now|.+ ago)/)
+  await expect(page.getByRole('heading', { name: 'Disk' })).toBeVisible()
+})
+
+test('writes are enabled again when the server returns', async ({ page, server }) => {
+  const updateButton = page.getByRole('button', { name: 'Update guide now' })
+  server.faults.droppedConnection = true
+  await expect(updateButton).toBeDisabled()
+
+  server.faults.droppedConnection = false
+
+  await expect(updateButton).toBeEnabled()
+  await expect(page.getByText('Showing saved data')).toBeHidden()
+})
+
+test('Retry reports that the server is still unreachable', async ({ page, server }) => {
+  server.faults.droppedConnection = true
+
+  await page.getByRole('button', { name: 'Retry' }).click()
+
+  await expect(page.getByText(`Server not reachable at 127.0.0.1:${server.port}`)).toBeVisible()
+})
+
+test('a refused login leads to the Server Editor', async ({ page, server }) => {
+  server.faults.wrongPassword = true
+  await expect(page.getByRole('status')).toContainText('Wrong username or password')
+
+  await page.getByRole('button', { name: 'Edit' }).click()
+
+  await expect(page.getByLabel('Name', { exact: true })).toHaveValue('Home server')
+})
