@@ -702,6 +702,7 @@ components:
         programStop: { type: string, format: date-time }
         status: { type: string, enum: [recording, complete, partial, failed] }
         failureReason: { type: [string, 'null'], description: Why the status is `partial` or `failed`. }
+        isTruncated: { type: boolean, default: false, description: 'A fault ended this `partial` recording more than 30 s before its program.' }
         filePath: { type: string, description: A UNC path when the server has a share path. Empty when nothing was recorded. }
         fileSizeBytes: { type: [integer, 'null'] }
         httpUrl: { $ref: '#/components/schemas/MediaUrl' }
