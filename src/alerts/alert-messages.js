@@ -24,8 +24,8 @@ export function createStartAlert ({ recordingId, programTitle, channelName }) {
 }
 
 /** @param {Schemas['Recording']} recording */
-export function createEndAlert ({ id, title, channelName, status, failureReason }) {
-  const hasFailed = status === 'failed'
+export function createEndAlert ({ id, title, channelName, status, failureReason, isTruncated }) {
+  const hasFailed = status === 'failed' || isTruncated
   return {
     preference: 'alertEnd',
     id: `recording/${id}`,

@@ -1,4 +1,4 @@
-import { differenceInSeconds, isFuture } from 'date-fns'
+import { differenceInSeconds } from 'date-fns'
 
 import { EARLIEST_URL_DATE, toTimestamp } from './dates.js'
 import { formatUrl } from './request.js'
@@ -6,6 +6,27 @@ import { formatUrl } from './request.js'
 const THUMBNAIL_WIDTH_PX = 640
 const THUMBNAIL_HEIGHT_PX = 360
 const PARTIAL_TOLERANCE_SEC = 30
+
+const OUTCOMES = {
+  inProgress: { status: 'recording', failureReason: null },
+  complete: { status: 'complete', failureReason: null },
+  fileMissing: { status: 'failed', failureReason: 'The server cannot find the file.' },
+  startedLate: {
+    status: 'partial',
+    failureReason: 'The recording started after the program began.'
+  },
+  // The server does not tell a fault from a stop by the user.
+  stoppedEarly: {
+    status: 'partial',
+    failureReason: 'The recording stopped before the program ended.',
+    isTruncated: true
+  },
+  interrupted: {
+    status: 'partial',
+    failureReason: 'The recording was interrupted.',
+    isTruncated: true
+  }
+}
 
 /**
  * @param {import('#app/api/transport.js').Connection} connection
@@ -38,33 +59,17 @@ export function toRecording (connection, stored, active) {
   }
 }
 
-/** A recording without a stop time is over only when it is not active and its program has ended. */
-export function isInProgress (stored, active) {
-  if (stored.RecordingStopTime) return false
-  return Boolean(active) || isFuture(toTimestamp(stored.ProgramStopTime))
-}
-
 function getOutcome (stored, active) {
-  if (isInProgress(stored, active)) return { status: 'recording', failureReason: null }
-  if (stored.IsFileOnDisk === false) {
-    return { status: 'failed', failureReason: 'The server cannot find the file.' }
-  }
-  const failureReason = getPartialReason(stored)
-  return { status: failureReason ? 'partial' : 'complete', failureReason }
-}
+  if (active && !stored.RecordingStopTime) return OUTCOMES.inProgress
+  if (stored.IsFileOnDisk === false) return OUTCOMES.fileMissing
+  if (!stored.RecordingStopTime) return OUTCOMES.interrupted
+  if (!stored.IsPartialRecording) return OUTCOMES.complete
 
-// Real servers also set `IsPartialRecording` on recordings that span the whole program.
-function getPartialReason (stored) {
-  if (!stored.RecordingStopTime) return 'The recording was interrupted.'
-  if (!stored.IsPartialRecording) return null
-
-  if (exceedsTolerance(stored.RecordingStopTime, stored.ProgramStopTime)) {
-    return 'The recording stopped before the program ended.'
-  }
-  if (exceedsTolerance(stored.ProgramStartTime, stored.RecordingStartTime)) {
-    return 'The recording started after the program began.'
-  }
-  return null
+  const hasStoppedEarly = exceedsTolerance(stored.RecordingStopTime, stored.ProgramStopTime)
+  if (hasStoppedEarly) return OUTCOMES.stoppedEarly
+  // Real servers also set `IsPartialRecording` on recordings that span the whole program.
+  const hasStartedLate = exceedsTolerance(stored.ProgramStartTime, stored.RecordingStartTime)
+  return hasStartedLate ? OUTCOMES.startedLate : OUTCOMES.complete
 }
 
 function exceedsTolerance (earlierBodyDate, laterBodyDate) {

@@ -3,7 +3,7 @@ import { addHours, isAfter } from 'date-fns'
 import { ApiError } from '#app/api/api-error.js'
 import { fetchActiveRecordings, findActiveRecording } from './active-recordings.js'
 import { compareByStart, toTimestamp } from './dates.js'
-import { isInProgress, toRecording } from './recording-mapping.js'
+import { toRecording } from './recording-mapping.js'
 import {
   createNotFoundError, findById, getJson, mapConcurrently, postJson, requestJson
 } from './request.js'
@@ -11,23 +11,18 @@ import {
 const RECORDING_PATH = 'Control/RecordingById'
 const MAX_RECORDING_HOURS = 36
 
-/** The server lists recordings one title at a time; `endedAfter` skips the older titles. */
 export async function listRecordings (connection, { endedAfter } = {}) {
-  const [activeRecordings, groups] = await Promise.all([
-    fetchActiveRecordings(connection),
-    getJson(connection, 'Control/RecordingGroups/Television/GroupByProgramTitle')
-  ])
-  const activeById = new Map(activeRecordings.map((active) => [active.RecordingId, active]))
   const isRecent = (stop) => !endedAfter || isAfter(stop, endedAfter)
 
-  const recentGroups = groups.filter((group) =>
-    isRecent(addHours(toTimestamp(group.LatestProgramStartTime), MAX_RECORDING_HOURS))
+  // With only one active list, a recording that starts or ends meanwhile would seem interrupted.
+  const activeBefore = await fetchActiveRecordings(connection)
+  const summaries = await fetchRecentSummaries(connection, isRecent)
+  const activeAfter = await fetchActiveRecordings(connection)
+  const activeById = new Map(
+    [...activeBefore, ...activeAfter].map((active) => [active.RecordingId, active])
   )
-  const summariesByTitle = await mapConcurrently(recentGroups, (group) =>
-    fetchSummaries(connection, group.ProgramTitle)
-  )
-  return summariesByTitle
-    .flat()
+
+  return summaries
     .map((summary) => toRecording(connection, summary, activeById.get(summary.RecordingId)))
     .filter(({ status, stop }) => status !== 'recording' && isRecent(stop))
     .sort((a, b) => compareByStart(b, a))
@@ -68,10 +63,7 @@ export async function updateRecording (connection, { recordingId, changes }) {
 }
 
 export async function deleteRecording (connection, { recordingId, alsoDeleteFile }) {
-  const active = await findActiveRecording(connection, recordingId)
-  const stored = await findById(connection, RECORDING_PATH, recordingId)
-  if (!stored) return null
-  if (isInProgress(stored, active)) {
+  if (await findActiveRecording(connection, recordingId)) {
     const message = 'This program is still being recorded. Stop the recording first.'
     throw new ApiError({ code: 'recording_active', message })
   }
@@ -79,7 +71,7 @@ export async function deleteRecording (connection, { recordingId, alsoDeleteFile
   try {
     await requestJson(connection, {
       method: 'DELETE',
-      url: `${RECORDING_PATH}/${stored.RecordingId}`,
+      url: `${RECORDING_PATH}/${encodeURIComponent(recordingId)}`,
       // The server deletes the file when this parameter is omitted.
       params: { deleteRecordingFile: alsoDeleteFile ? 'True' : 'False' }
     })
@@ -89,6 +81,18 @@ export async function deleteRecording (connection, { recordingId, alsoDeleteFile
     if (await findById(connection, RECORDING_PATH, recordingId)) throw error
   }
   return null
+}
+
+/** The server lists recordings one title at a time, so titles without a recent one are skipped. */
+async function fetchRecentSummaries (connection, isRecent) {
+  const groups = await getJson(connection, 'Control/RecordingGroups/Television/GroupByProgramTitle')
+  const recentGroups = groups.filter((group) =>
+    isRecent(addHours(toTimestamp(group.LatestProgramStartTime), MAX_RECORDING_HOURS))
+  )
+  const summariesByTitle = await mapConcurrently(recentGroups, (group) =>
+    fetchSummaries(connection, group.ProgramTitle)
+  )
+  return summariesByTitle.flat()
 }
 
 function fetchSummaries (connection, title) {

@@ -1,4 +1,4 @@
-import { addMinutes, subHours, subYears } from 'date-fns'
+import { addMinutes, subHours, subSeconds, subYears } from 'date-fns'
 
 import { startFakeArgus } from '#test/helpers/fake-argus.js'
 
@@ -66,10 +66,32 @@ test('reports a missing file as failed, in the list and in the detail', async ()
   expect(await argus.client.getRecording({ recordingId })).toMatchObject({ status: 'failed' })
 })
 
-test('lists a recording that a crash left without a stop time', async () => {
-  stored.RecordingStopTime = null
+test.each([
+  { missingSec: 30, expected: { status: 'complete' } },
+  { missingSec: 31, expected: { status: 'partial', isTruncated: true } }
+])('a stop $missingSec s early gives $expected', async ({ missingSec, expected }) => {
+  stored.IsPartialRecording = true
+  stored.RecordingStopTime = subSeconds(stored.ProgramStopTime, missingSec)
 
-  expect(await findListed()).toMatchObject({ status: 'partial' })
+  expect(await findListed()).toMatchObject(expected)
+})
+
+test('lists a recording that a crash left without a stop time while it is on air', async () => {
+  Object.assign(stored, { RecordingStopTime: null, ProgramStopTime: addMinutes(new Date(), 30) })
+
+  expect(await findListed()).toMatchObject({ status: 'partial', isTruncated: true })
+})
+
+test('omits a recording that starts during the requests of the list', async () => {
+  const endedRecordings = await argus.client.listRecordings()
+  const { activeRecordings } = argus.state
+  argus.state.activeRecordings = []
+  argus.overrides.use('/Control/RecordingGroups', (request, response, next) => {
+    argus.state.activeRecordings = activeRecordings
+    next()
+  })
+
+  expect(await argus.client.listRecordings()).toEqual(endedRecordings)
 })
 
 test('endedAfter requests only the titles that were recorded recently', async () => {

@@ -31,6 +31,15 @@ test.each([
   expect(alerts).toMatchObject([{ preference: 'alertEnd', title, body }])
 })
 
+test('reports a partial recording that a fault truncated as failed', () => {
+  const poller = createPollerWithBaseline({ activeRecordings })
+  const recording = buildRecording({ status: 'partial', isTruncated: true })
+
+  const alerts = poller.poll({ endedRecordings: [recording] })
+
+  expect(alerts).toMatchObject([{ title: 'Recording failed' }])
+})
+
 test('reports a recording that starts and fails between two polls as one failure', () => {
   const poller = createPollerWithBaseline()
   const snapshot = { endedRecordings: [buildRecording({ status: 'failed' })] }
