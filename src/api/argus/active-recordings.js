@@ -9,8 +9,13 @@ export async function listActiveRecordings (connection) {
 
 export async function stopRecording (connection, { recordingId }) {
   const active = await findActiveRecording(connection, recordingId)
-  if (active) await postJson(connection, 'Control/AbortActiveRecording', active)
+  if (active) await abortRecording(connection, active)
   return null
+}
+
+/** @param {object} active The server's whole `ActiveRecording`. */
+export function abortRecording (connection, active) {
+  return postJson(connection, 'Control/AbortActiveRecording', active)
 }
 
 /** Fetches the server's `ActiveRecording` objects, without those of radio channels. */

@@ -1,4 +1,4 @@
-import { fetchActiveRecordings } from './active-recordings.js'
+import { abortRecording, fetchActiveRecordings } from './active-recordings.js'
 import { isTelevisionChannel } from './channels.js'
 import { compareByStart, formatUrlDate, parseBodyDate } from './dates.js'
 import { getProgramId, toAiringFields, willRecord } from './program-mapping.js'
@@ -57,6 +57,11 @@ export async function cancelProgram (connection, { programId }) {
   for (const airing of airings.filter((other) => !isCancelledByUser(other))) {
     await postAiring(connection, 'Scheduler/CancelUpcomingProgram', airing)
   }
+
+  // A cancellation is not known to end a recording that has already started.
+  const activeRecordings = await fetchActiveRecordings(connection)
+  const active = activeRecordings.find(({ Program }) => getProgramId(Program) === programId)
+  if (active) await abortRecording(connection, active)
   return null
 }
 

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto'
 
+import { waitUntil } from '#test/helpers/wait-until.js'
 import { describeEachServer, findUnscheduledProgram } from './servers.js'
 
 const SCHEDULE_NAME = 'Contract test'
@@ -139,6 +140,20 @@ describeEachServer((server) => {
     expect(await findUpcoming()).toMatchObject({ status: 'cancelled' })
     expect(await server.client.getProgram({ programId: program.id }))
       .toMatchObject({ isScheduled: false, scheduleId: schedule.id })
+  })
+
+  test('ends the recording of an airing that is cancelled while on air', async () => {
+    const { programId, title } = await waitUntil(async () => {
+      const upcomingRecordings = await server.client.listUpcomingRecordings()
+      return upcomingRecordings.find(({ status }) => status === 'recording')
+    })
+
+    await server.client.cancelProgram({ programId })
+
+    await waitUntil(async () => {
+      const activeRecordings = await server.client.listActiveRecordings()
+      return activeRecordings.every(({ programTitle }) => programTitle !== title)
+    })
   })
 
   test('restores a cancelled airing', async () => {
