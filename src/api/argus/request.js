@@ -4,6 +4,7 @@ import { ApiError } from '#app/api/api-error.js'
 import { formatAddress, formatOrigin, sendRequest } from '#app/api/transport.js'
 
 const BASE_PATH = '/ArgusTV/'
+const JSON_CONTENT_TYPE = 'application/json; charset=utf-8'
 // Android opens at most 5 connections to one host; one stays free for other requests.
 const MAX_CONCURRENT_REQUESTS = 4
 
@@ -37,8 +38,12 @@ export async function findById (connection, path, id) {
  * @throws {ApiError}
  */
 export async function requestJson (connection, request) {
-  const url = BASE_PATH + request.url
-  const { status, headers, data } = await sendRequest(connection, { ...request, url })
+  const { status, headers, data } = await sendRequest(connection, {
+    ...request,
+    url: BASE_PATH + request.url,
+    // `false` keeps axios from declaring a POST without a body as a form.
+    headers: { 'Content-Type': request.data ? JSON_CONTENT_TYPE : false }
+  })
   // axios parses a JSON body under any Content-Type, and leaves any other body a string.
   const isJson = typeof data !== 'string' || headers['content-type']?.includes('json')
 
