@@ -1,15 +1,15 @@
 import { getHours, getMinutes, set } from 'date-fns'
 
-import { roundToSlot } from './timeline.js'
+import { floorToSlot } from './timeline.js'
 
-// After rounding to a slot, the now line is 5 to 35 minutes from the left edge.
-const NOW_LEAD_MS = 20 * 60_000
+// Keeps the now line off the left edge at the start of a slot.
+const NOW_LEAD_MS = 2 * 60_000
 const PRIME_TIME_HOUR = 20
 
 // Each function returns the time, in epoch milliseconds, to show at the left edge of the grid.
 
 export function getNowTarget (timeline, nowMs) {
-  return roundToSlot(timeline, nowMs - NOW_LEAD_MS)
+  return floorToSlot(timeline, nowMs - NOW_LEAD_MS)
 }
 
 export function getTonightTarget (timeline) {

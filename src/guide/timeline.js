@@ -40,9 +40,9 @@ export function getTimeAtOffset (timeline, offset) {
   return timeline.startMs + (offset / SLOT_WIDTH) * SLOT_DURATION_MS
 }
 
-/** Returns the slot start in the timeline that is nearest to `timeMs`. */
-export function roundToSlot ({ startMs, stopMs }, timeMs) {
-  const slotIndex = Math.max(0, Math.round((timeMs - startMs) / SLOT_DURATION_MS))
+/** Returns the start of the slot that contains `timeMs`, clamped to the timeline. */
+export function floorToSlot ({ startMs, stopMs }, timeMs) {
+  const slotIndex = Math.max(0, Math.floor((timeMs - startMs) / SLOT_DURATION_MS))
   return Math.min(startMs + slotIndex * SLOT_DURATION_MS, stopMs - SLOT_DURATION_MS)
 }
 

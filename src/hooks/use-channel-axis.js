@@ -7,8 +7,8 @@ const BASE_ROW_HEIGHT = 64
 const OVERSCAN_ROW_COUNT = 5
 
 /**
- * Tracks the vertical scroll view of the guide, which takes `scrollViewRef` and `handleScroll`, and
- * returns it to the top when `groupId` changes. `mountedRows` excludes its `stopIndex`.
+ * Tracks the vertical scroll view of the guide, which takes `scrollViewProps`, and returns it to
+ * the top when `groupId` changes. `mountedRows` excludes its `stopIndex`.
  */
 export function useChannelAxis ({ rowCount, groupId }) {
   const { height, fontScale } = useWindowDimensions()
@@ -33,5 +33,6 @@ export function useChannelAxis ({ rowCount, groupId }) {
     stopIndex: Math.min(rowCount, topIndex + Math.ceil(height / rowHeight) + OVERSCAN_ROW_COUNT)
   }
 
-  return { rowHeight, topIndex, mountedRows, scrollViewRef, handleScroll }
+  const scrollViewProps = { ref: scrollViewRef, onScroll: handleScroll, scrollEventThrottle: 16 }
+  return { rowHeight, topIndex, mountedRows, scrollViewProps }
 }

@@ -4,15 +4,17 @@ import { Animated, useWindowDimensions } from 'react-native'
 
 import { getNowTarget } from '#app/guide/scroll-targets.js'
 import {
-  SLOT_DURATION_MS, SLOT_WIDTH, createTimeline, getOffset, getTimeAtOffset, intersectIntervals,
-  roundToSlot
+  SLOT_DURATION_MS, SLOT_WIDTH, createTimeline, floorToSlot, getOffset, getTimeAtOffset,
+  intersectIntervals
 } from '#app/guide/timeline.js'
 
 const OVERSCAN_SLOT_COUNT = 3
 const STALE_POSITION_MS = 30 * 60_000
+// Android rounds an offset to device pixels, which can put it just before the requested slot.
+const ROUNDING_TOLERANCE_MS = 15_000
 
 /**
- * Tracks the horizontal scroll view of the guide, which takes `scrollViewRef` and `handleScroll`.
+ * Tracks the horizontal scroll view of the guide, which takes `scrollViewProps`.
  *
  * `scrollX` follows it on the UI thread. `edgeMs`, the time at the left edge, and
  * `mountedInterval` change only once a slot, so React does not render on every frame.
@@ -25,13 +27,14 @@ export function useTimeAxis (now) {
 
   const scrollViewRef = useRef(null)
   const [slotStartMs, setSlotStartMs] = useState(() => getNowTarget(timeline, nowMs))
-  const [scrollX] = useState(() => new Animated.Value(getOffset(timeline, slotStartMs)))
+  const [initialOffset] = useState(() => ({ x: getOffset(timeline, slotStartMs), y: 0 }))
+  const [scrollX] = useState(() => new Animated.Value(initialOffset.x))
   const exactEdgeMsRef = useRef(slotStartMs)
   const previousNowMsRef = useRef(nowMs)
 
   const trackOffset = useCallback((offset) => {
     exactEdgeMsRef.current = getTimeAtOffset(timeline, offset)
-    setSlotStartMs(roundToSlot(timeline, exactEdgeMsRef.current))
+    setSlotStartMs(floorToSlot(timeline, exactEdgeMsRef.current + ROUNDING_TOLERANCE_MS))
   }, [timeline])
 
   const handleScroll = useMemo(
@@ -60,11 +63,19 @@ export function useTimeAxis (now) {
     }
   }, [nowMs, timeline, scrollToTime])
 
-  const edgeMs = roundToSlot(timeline, slotStartMs)
+  const edgeMs = floorToSlot(timeline, slotStartMs)
   const mountedInterval = intersectIntervals(timeline, {
     startMs: edgeMs - OVERSCAN_SLOT_COUNT * SLOT_DURATION_MS,
     stopMs: edgeMs + (Math.ceil(width / SLOT_WIDTH) + OVERSCAN_SLOT_COUNT) * SLOT_DURATION_MS
   })
 
-  return { timeline, edgeMs, mountedInterval, scrollX, scrollViewRef, handleScroll, scrollToTime }
+  // Android runs a `scrollTo` that precedes the mount a frame late; `contentOffset` has no delay.
+  const scrollViewProps = {
+    ref: scrollViewRef,
+    contentOffset: initialOffset,
+    onScroll: handleScroll,
+    scrollEventThrottle: 16
+  }
+
+  return { timeline, edgeMs, mountedInterval, scrollX, scrollViewProps, scrollToTime }
 }

@@ -3,11 +3,8 @@ import { Animated, StyleSheet } from 'react-native'
 
 import { spacing } from '#app/styles/metrics.js'
 
-// A long title wraps inside the viewport of a 360-point phone, however wide its cell is.
-const MAX_LABEL_WIDTH = 300
-
 /** Keeps `children` at the left edge of the viewport while the start of their cell is beyond it. */
-export function CellLabel ({ left, width, scrollX, children }) {
+export function CellLabel ({ left, width, maxWidth, scrollX, children }) {
   const translateX = useMemo(
     () => scrollX.interpolate({
       inputRange: [left, left + width],
@@ -18,7 +15,7 @@ export function CellLabel ({ left, width, scrollX, children }) {
   )
 
   return (
-    <Animated.View style={[styles.label, { transform: [{ translateX }] }]}>
+    <Animated.View style={[styles.label, { maxWidth, transform: [{ translateX }] }]}>
       {children}
     </Animated.View>
   )
@@ -27,7 +24,6 @@ export function CellLabel ({ left, width, scrollX, children }) {
 const styles = StyleSheet.create({
   label: {
     flex: 1,
-    maxWidth: MAX_LABEL_WIDTH,
     justifyContent: 'center',
     gap: spacing.xxs,
     paddingLeft: spacing.sm,

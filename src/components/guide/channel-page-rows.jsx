@@ -2,16 +2,19 @@ import { useMemo } from 'react'
 
 import { buildCells } from '#app/guide/cells.js'
 import { getProgramMark, getProgramPhase } from '#app/guide/program-state.js'
-import { findDay, intersectIntervals } from '#app/guide/timeline.js'
+import { findDay, getWidth, intersectIntervals } from '#app/guide/timeline.js'
 import { useGuidePage } from '#app/hooks/use-guide-page.js'
 import { useOpenProgram } from '#app/hooks/use-open-program.js'
 import { useTimeFormat } from '#app/hooks/use-time-format.js'
 import { GuideRow } from './guide-row.jsx'
 
+// A long title wraps inside the viewport of a 360-point phone, however wide its cell is.
+const MAX_LABEL_WIDTH = 300
+
 /** Loads the programs of one page of channels and renders those near the viewport. */
 export function ChannelPageRows ({ channelPage, channelAxis, timeAxis, airingsById, now }) {
   const { mountedRows, rowHeight } = channelAxis
-  const { timeline, mountedInterval, scrollX } = timeAxis
+  const { timeline, edgeMs, mountedInterval, scrollX } = timeAxis
   const rows = useRows(channelPage, timeAxis)
   const timeFormat = useTimeFormat()
   const openProgram = useOpenProgram()
@@ -22,8 +25,12 @@ export function ChannelPageRows ({ channelPage, channelAxis, timeAxis, airingsBy
 
   function addProgramState (cell) {
     if (cell.type !== 'program') return cell
-    const phase = getProgramPhase(cell.program, now)
-    return { ...cell, phase, mark: getProgramMark(cell.program, airingsById) }
+    return {
+      ...cell,
+      phase: getProgramPhase(cell.program, now),
+      mark: getProgramMark(cell.program, airingsById),
+      labelWidth: getLabelWidth(cell, edgeMs)
+    }
   }
 
   return rows.filter(isRowMounted).map(({ index, channel, cells }) => (
@@ -39,6 +46,12 @@ export function ChannelPageRows ({ channelPage, channelAxis, timeAxis, airingsBy
       onOpen={openProgram}
     />
   ))
+}
+
+// The label of a cell that crosses the left edge wraps to the part that is still in view.
+function getLabelWidth ({ startMs, stopMs }, edgeMs) {
+  const crossesEdge = startMs < edgeMs && edgeMs < stopMs
+  return Math.min(MAX_LABEL_WIDTH, getWidth({ startMs: crossesEdge ? edgeMs : startMs, stopMs }))
 }
 
 // The mounted interval is shorter than a day, so it touches one day or two.

@@ -47,9 +47,7 @@ export function GuideGrid ({ channels, groupId, onRefresh }) {
       <TimeRuler timeAxis={timeAxis} nowOffset={nowOffset} />
       <ScrollView
         testID='guide-channel-axis'
-        ref={channelAxis.scrollViewRef}
-        onScroll={channelAxis.handleScroll}
-        scrollEventThrottle={16}
+        {...channelAxis.scrollViewProps}
         refreshControl={<RefreshControl onRefresh={onRefresh} />}
         contentContainerStyle={[styles.content, { height: contentHeight }]}
       >
@@ -58,9 +56,7 @@ export function GuideGrid ({ channels, groupId, onRefresh }) {
         <Animated.ScrollView
           horizontal
           testID='guide-time-axis'
-          ref={timeAxis.scrollViewRef}
-          onScroll={timeAxis.handleScroll}
-          scrollEventThrottle={16}
+          {...timeAxis.scrollViewProps}
           overScrollMode='never'
           showsHorizontalScrollIndicator={false}
           style={styles.fill}

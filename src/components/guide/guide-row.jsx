@@ -23,6 +23,7 @@ export const GuideRow = memo(function GuideRow ({
         program={cell.program}
         phase={cell.phase}
         mark={cell.mark}
+        labelWidth={cell.labelWidth}
         timeFormat={timeFormat}
         onOpen={onOpen}
         {...cellProps}

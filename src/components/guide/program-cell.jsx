@@ -10,20 +10,24 @@ import { COMPACT_MAX_FONT_SCALE } from '#app/styles/metrics.js'
 import { CellLabel } from './cell-label.jsx'
 import { cellStyle } from './grid-styles.js'
 
-// The narrowest cell that has room for each kind of content.
-const MIN_WIDTHS = { text: 40, twoLineTitle: 100, timeRange24Hour: 110, timeRange12Hour: 150 }
+// The narrowest label that has room for each kind of content.
+const MIN_WIDTHS = {
+  title: 40,
+  startTime: 52,
+  twoLineTitle: 100,
+  timeRange24Hour: 110,
+  timeRange12Hour: 150
+}
 
 export const ProgramCell = memo(function ProgramCell ({
-  program, phase, mark, left, width, channelName, timeFormat, scrollX, onOpen
+  program, phase, mark, left, width, labelWidth, channelName, timeFormat, scrollX, onOpen
 }) {
   const { colors } = useTheme()
-  const { uses24HourClock, formatTime, formatTimeRange } = timeFormat
 
-  const timeRange = formatTimeRange(program)
-  const minRangeWidth = uses24HourClock ? MIN_WIDTHS.timeRange24Hour : MIN_WIDTHS.timeRange12Hour
+  const timeRange = timeFormat.formatTimeRange(program)
   const nameParts = [program.title, channelName, timeRange, MARK_LABELS[mark]]
   const backgroundColor = colors[getBackgroundRole({ phase, mark })]
-  const hasText = width >= MIN_WIDTHS.text
+  const hasText = labelWidth >= MIN_WIDTHS.title
 
   return (
     <Touchable
@@ -33,11 +37,11 @@ export const ProgramCell = memo(function ProgramCell ({
     >
       {!hasText && <View style={styles.markOnly}><ProgramMark mark={mark} /></View>}
       {hasText && (
-        <CellLabel left={left} width={width} scrollX={scrollX}>
+        <CellLabel left={left} width={width} maxWidth={labelWidth} scrollX={scrollX}>
           <Text
             variant={phase === 'current' ? 'strong' : 'secondary'}
             color={phase === 'past' ? 'secondaryText' : 'text'}
-            numberOfLines={width >= MIN_WIDTHS.twoLineTitle ? 2 : 1}
+            numberOfLines={labelWidth >= MIN_WIDTHS.twoLineTitle ? 2 : 1}
             maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
             style={styles.title}
           >
@@ -52,7 +56,7 @@ export const ProgramCell = memo(function ProgramCell ({
               maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
               style={styles.time}
             >
-              {width >= minRangeWidth ? timeRange : formatTime(program.start)}
+              {formatTimeToFit(program, { labelWidth, timeFormat })}
             </Text>
           </View>
         </CellLabel>
@@ -60,6 +64,13 @@ export const ProgramCell = memo(function ProgramCell ({
     </Touchable>
   )
 })
+
+function formatTimeToFit (program, { labelWidth, timeFormat }) {
+  const { uses24HourClock, formatTime, formatTimeRange } = timeFormat
+  const minRangeWidth = uses24HourClock ? MIN_WIDTHS.timeRange24Hour : MIN_WIDTHS.timeRange12Hour
+  if (labelWidth >= minRangeWidth) return formatTimeRange(program)
+  return labelWidth >= MIN_WIDTHS.startTime ? formatTime(program.start) : null
+}
 
 function getBackgroundRole ({ phase, mark }) {
   if (mark === 'scheduled') return 'highlight'

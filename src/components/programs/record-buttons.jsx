@@ -55,5 +55,5 @@ export function RecordButtons ({ program, options, planChanges }) {
 
 const styles = StyleSheet.create({
   message: { width: '100%' },
-  button: { flexGrow: 1, paddingHorizontal: spacing.xs }
+  button: { flexGrow: 1, gap: spacing.xs, paddingHorizontal: spacing.xs }
 })

@@ -5,6 +5,7 @@ import { ListRow } from '#app/components/common/list-row.jsx'
 import { Text } from '#app/components/common/text.jsx'
 import { ProgramMark } from '#app/components/programs/program-mark.jsx'
 import { formatLength } from '#app/formatting/durations.js'
+import { foldText } from '#app/formatting/fold-text.js'
 import { formatEpisodeNumber, joinLabels } from '#app/formatting/labels.js'
 import { useOpenProgram } from '#app/hooks/use-open-program.js'
 import { useTimeFormat } from '#app/hooks/use-time-format.js'
@@ -14,14 +15,15 @@ import { EmphasizedMatch } from './emphasized-match.jsx'
 export function ResultRow ({ program, channel, mark, isOnNow, searchText }) {
   const { formatTime } = useTimeFormat()
   const openProgram = useOpenProgram()
-  const { title, episodeTitle, category } = program
+  const { title, episodeTitle } = program
 
+  const isTitleMatch = foldText(title).includes(foldText(searchText))
   const episodeNumber = formatEpisodeNumber(program)
   const isEpisode = Boolean(episodeNumber || episodeTitle)
   const details = joinLabels(
     channel?.displayName,
     isOnNow && 'On now',
-    isEpisode ? episodeNumber : joinLabels(category, formatLength(program))
+    isEpisode ? episodeNumber : formatLength(program)
   )
 
   return (
@@ -36,7 +38,7 @@ export function ResultRow ({ program, channel, mark, isOnNow, searchText }) {
       onPress={() => openProgram(program)}
     >
       <Text numberOfLines={2}><EmphasizedMatch text={title} searchText={searchText} /></Text>
-      <Text variant='metadata' numberOfLines={2}>
+      <Text variant='metadata' numberOfLines={isTitleMatch ? 1 : 2}>
         {details}
         {Boolean(details && episodeTitle) && ' · '}
         {Boolean(episodeTitle) && <EmphasizedMatch text={episodeTitle} searchText={searchText} />}
