@@ -3,7 +3,7 @@ import path from 'node:path'
 
 import pLimit from 'p-limit'
 
-import { PACKET_SIZE_BYTES } from '#server/tuners/packet-aligner.js'
+import { PACKET_SIZE_BYTES } from '#server/tuners/packet-buffer.js'
 
 import {
   buildFileNames, chooseUnusedFileName, findEquivalentName, getThumbnailPath

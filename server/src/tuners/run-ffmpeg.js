@@ -2,7 +2,7 @@ import { spawn } from 'node:child_process'
 import { once } from 'node:events'
 import { createInterface } from 'node:readline'
 
-import { createPacketAligner } from './packet-aligner.js'
+import { createPacketBuffer } from './packet-buffer.js'
 import { classifySourceFailure, SOURCE_FAILURES } from './source-failures.js'
 
 // SIGTERM lets ffmpeg close an RTSP session, but does not interrupt a blocked read.
@@ -32,7 +32,7 @@ export async function runFfmpeg ({ ffmpegArguments, timeoutMs, signal, onPackets
     terminateProcess()
   }, timeoutMs)
 
-  ffmpeg.stdout.on('data', createPacketAligner((packets) => {
+  ffmpeg.stdout.on('data', createPacketBuffer((packets) => {
     // The bytes that ffmpeg flushes on exit would look like a source that has recovered.
     if (hasTimedOut) return
     hasOutput = true

@@ -1,4 +1,4 @@
-import { PACKET_SIZE_BYTES } from '#server/tuners/packet-aligner.js'
+import { PACKET_SIZE_BYTES } from '#server/tuners/packet-buffer.js'
 import { CLIP_DURATION_SEC } from './media-clips.js'
 import { startSourceServer } from './stream-source.js'
 

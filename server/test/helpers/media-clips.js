@@ -23,7 +23,7 @@ const PGS_FILE = Buffer.concat(Object.values(PGS_SEGMENTS).map((segment) =>
 const clipsByVideoCodec = new Map()
 
 /** Runs ffmpeg with `input` on stdin, and returns its stdout. */
-export async function execFfmpeg (ffmpegArguments, input) {
+async function execFfmpeg (ffmpegArguments, input) {
   const options = { encoding: 'buffer', maxBuffer: 50_000_000 }
   const result = promisify(execFile)('ffmpeg', ['-loglevel', 'error', ...ffmpegArguments], options)
   result.child.stdin.end(input)

@@ -1,7 +1,7 @@
 import { once } from 'node:events'
 
 import { startHttpServer } from '#server/http/server.js'
-import { PACKET_SIZE_BYTES } from '#server/tuners/packet-aligner.js'
+import { PACKET_SIZE_BYTES } from '#server/tuners/packet-buffer.js'
 import { CLIP_DURATION_SEC, getClip } from './media-clips.js'
 
 const SEND_INTERVAL_MS = 20

@@ -1,7 +1,7 @@
 import { execFile } from 'node:child_process'
 import { promisify } from 'node:util'
 
-import { PACKET_SIZE_BYTES } from '#server/tuners/packet-aligner.js'
+import { PACKET_SIZE_BYTES } from '#server/tuners/packet-buffer.js'
 
 const SYNC_BYTE = 0x47
 

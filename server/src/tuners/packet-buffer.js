@@ -4,10 +4,10 @@ export const PACKET_SIZE_BYTES = 188
  * Returns a function that takes consecutive chunks of a transport stream and calls `onPackets`
  * with whole packets only, so that a consumer can join or leave between any two calls.
  */
-export function createPacketAligner (onPackets) {
+export function createPacketBuffer (onPackets) {
   let remainder = Buffer.alloc(0)
 
-  return function alignChunk (chunk) {
+  return function appendChunk (chunk) {
     const bytes = remainder.length === 0 ? chunk : Buffer.concat([remainder, chunk])
     const alignedLength = bytes.length - (bytes.length % PACKET_SIZE_BYTES)
     remainder = bytes.subarray(alignedLength)

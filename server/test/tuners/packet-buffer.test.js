@@ -3,16 +3,16 @@ import { test } from 'node:test'
 
 import fc from 'fast-check'
 
-import { createPacketAligner, PACKET_SIZE_BYTES } from '#server/tuners/packet-aligner.js'
+import { createPacketBuffer, PACKET_SIZE_BYTES } from '#server/tuners/packet-buffer.js'
 
 test('passes on every whole packet in order, however the input is chunked', () => {
   const chunkLists = fc.array(fc.uint8Array({ maxLength: 600, size: 'max' }))
 
   fc.assert(fc.property(chunkLists, (chunks) => {
     const outputChunks = []
-    const alignChunk = createPacketAligner((packets) => outputChunks.push(packets))
+    const appendChunk = createPacketBuffer((packets) => outputChunks.push(packets))
 
-    for (const chunk of chunks) alignChunk(Buffer.from(chunk))
+    for (const chunk of chunks) appendChunk(Buffer.from(chunk))
 
     const input = Buffer.concat(chunks)
     const packetCount = Math.floor(input.length / PACKET_SIZE_BYTES)
