@@ -49,6 +49,7 @@ export function toRecording (connection, stored, active) {
     stop: toTimestamp(stored.RecordingStopTime ?? active?.ActualStopTime ?? stored.ProgramStopTime),
     programStart: toTimestamp(stored.ProgramStartTime),
     programStop: toTimestamp(stored.ProgramStopTime),
+    isTruncated: false,
     ...getOutcome(stored, active),
     filePath: stored.RecordingFileName,
     fileSizeBytes: null,

@@ -55,7 +55,8 @@ test('reports a late start as partial', async () => {
 
   expect(await findListed()).toMatchObject({
     status: 'partial',
-    failureReason: 'The recording started after the program began.'
+    failureReason: 'The recording started after the program began.',
+    isTruncated: false
   })
 })
 
