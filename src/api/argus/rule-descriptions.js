@@ -6,6 +6,7 @@ const LABELS_BY_TYPE = {
   ManualSchedule: 'Fixed time',
   NotOnChannels: 'Not on',
   OnDate: 'On',
+  SkipRepeats: 'Not marked as a repeat in the guide',
   SubTitleEquals: 'Episode title is',
   TitleEquals: 'Title is'
 }

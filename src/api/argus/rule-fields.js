@@ -68,10 +68,12 @@ function readChannel ({ rules, isManual, describeRules }) {
 function readDays ({ rules, type, isManual, describeRules }) {
   const [dayMask = 0] = getArguments(rules, 'DaysOfWeek')
   const days = ALL_DAYS.filter((day) => Number(dayMask) & (1 << day))
+  const dateText = describeRules(['OnDate'])
 
-  if (type === 'once' || isManual) {
+  // The server accepts either a date or days of the week.
+  if (dateText || type === 'once' || isManual) {
     const dayNames = days.map((day) => DAY_NAMES[day]).join(', ')
-    const text = dayNames || describeRules(['OnDate']) || 'Once'
+    const text = dayNames || dateText || 'Once'
     return { values: { days }, readOnly: { field: 'days', text } }
   }
   // A custom schedule lists its days even when it runs on all of them.

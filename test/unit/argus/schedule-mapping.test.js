@@ -34,7 +34,9 @@ test.each([
   [{ NotOnChannels: ['two'] }, 'channelId', 'Not on Atlas'],
   [{ NewTitlesOnly: ['True'] }, 'skipDuplicates', 'New titles only'],
   [{ DaysOfWeek: ['2', '2027-03-01T00:00:00+01:00'] }, null, 'Not before 2027-03-01'],
+  [{ OnDate: ['2027-03-01T00:00:00+01:00'] }, 'days', 'On 2027-03-01'],
   [{ AroundTime: ['20:15:00'] }, null, 'Starts around 20:15'],
+  [{ SkipRepeats: ['True'] }, null, 'Not marked as a repeat in the guide'],
   [{ SubTitleContains: ['Final'] }, null, 'Episode title contains “Final”'],
   [{ RuleOfNewerServer: ['7'] }, null, 'Rule of newer server “7”']
 ])('reports the rules %j as read-only', (rules, field, text) => {
