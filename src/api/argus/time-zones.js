@@ -1,6 +1,7 @@
 import { millisecondsInMinute, minutesInDay } from 'date-fns/constants'
 import { getTimezoneOffset } from 'date-fns-tz'
 
+import { getDeviceTimeZone } from '#app/api/device-time-zone.js'
 import { formatMinutes, formatOffset } from './dates.js'
 
 /**
@@ -31,10 +32,6 @@ export function convertWindow ({ days = [], windowStart, windowEnd, timeZone }, 
     windowStart: formatMinutes(wrapIntoRange(startMin, minutesInDay)),
     windowEnd: formatMinutes(wrapIntoRange(endMin, minutesInDay))
   }
-}
-
-function getDeviceTimeZone () {
-  return Intl.DateTimeFormat().resolvedOptions().timeZone
 }
 
 function getZoneOffsetMin (timeZone, date) {
