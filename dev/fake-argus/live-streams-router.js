@@ -38,7 +38,7 @@ export function createLiveStreamsRouter ({ state, switches }) {
     const stream = {
       Channel: channel,
       CardId: cardId,
-      RtspUrl: `rtsp://${state.rtspHost}:554/stream${cardId}.0`,
+      RtspUrl: state.rtspHost && `rtsp://${state.rtspHost}:554/stream${cardId}.0`,
       TimeshiftFile: String.raw`\\TVSERVER\Timeshift\live${cardId}-0${state.timeshiftExtension}`,
       StreamStartedTime: state.getNow(),
       StreamLastAliveTimeUtc: state.getNow()
