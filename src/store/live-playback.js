@@ -30,7 +30,7 @@ export function selectCastTarget (state) {
 
 /** Opens the stream in an external player. Rejects as `playOnPhone` does. */
 export function watchOnPhone ({ media, channelName }) {
-  return async (dispatch, getState) => {
+  return async (dispatch, getState, { deviceAdapters }) => {
     const previousPlayerId = selectLiveSession(getState()).playerId
     dispatch(playerChanged({ url: media.url, playerId: PHONE_PLAYER_ID }))
     await dispatch(startBackgroundKeepAlive(channelName))
@@ -38,6 +38,7 @@ export function watchOnPhone ({ media, channelName }) {
       await dispatch(playOnPhone(media))
     } catch (error) {
       dispatch(playerChanged({ url: media.url, playerId: previousPlayerId }))
+      if (!previousPlayerId) await deviceAdapters.foregroundService.stop()
       throw error
     }
   }

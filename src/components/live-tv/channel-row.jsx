@@ -1,7 +1,7 @@
 import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useTheme } from 'react-native-paper'
-import { useDispatch, useSelector } from 'react-redux'
+import { useDispatch } from 'react-redux'
 
 import { ChannelLogo } from '#app/components/common/channel-logo.jsx'
 import { Dot } from '#app/components/common/dot.jsx'
@@ -13,15 +13,14 @@ import { joinLabels } from '#app/formatting/labels.js'
 import { useIsOffline } from '#app/hooks/use-is-offline.js'
 import { useTimeFormat } from '#app/hooks/use-time-format.js'
 import { getElapsedFraction } from '#app/playback/elapsed-fraction.js'
-import { selectTunedChannelId, tuneChannel } from '#app/store/live-session.js'
+import { tuneChannel } from '#app/store/live-session.js'
 import { COMPACT_MAX_FONT_SCALE, DISABLED_OPACITY, spacing } from '#app/styles/metrics.js'
 
 /** A channel with its `current` and `next` program, either of which can be absent. */
-export const ChannelRow = memo(function ChannelRow ({ channel, current, next, now }) {
+export const ChannelRow = memo(function ChannelRow ({ channel, current, next, now, isTuned }) {
   const { colors } = useTheme()
   const dispatch = useDispatch()
   const isOffline = useIsOffline()
-  const isTuned = useSelector((state) => selectTunedChannelId(state) === channel.id)
   const { formatTime } = useTimeFormat()
 
   const metadataProps = {

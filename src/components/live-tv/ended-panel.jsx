@@ -19,7 +19,7 @@ export function EndedPanel ({ session, channelName, style }) {
   const isOffline = useIsOffline()
   const isPageVisible = useIsPageVisible()
   const { title, message } = describeSessionEnd(session)
-  const colorStyle = { backgroundColor: colors.raisedSurface, borderColor: colors.border }
+  const colorStyle = { backgroundColor: colors.warningSurface, borderColor: colors.border }
 
   const showToastIfHidden = useEffectEvent(() => {
     if (!isPageVisible) dispatch(showToast(`${channelName}: ${message}`))
@@ -30,7 +30,7 @@ export function EndedPanel ({ session, channelName, style }) {
     <View style={[styles.panel, colorStyle, style]}>
       <ScrollView contentContainerStyle={styles.content}>
         <View accessible role='alert' aria-live='polite' style={styles.summary}>
-          <Text variant='label' color='secondaryText' numberOfLines={1}>{channelName}</Text>
+          <Text variant='label' color='warning' numberOfLines={1}>{channelName}</Text>
           <Text variant='title'>{title}</Text>
           <Text variant='secondary'>{message}</Text>
         </View>

@@ -7,7 +7,7 @@ import { paths } from '#app/navigation/paths.js'
 import { selectCastTarget } from '#app/store/live-playback.js'
 import { LeaveDialog } from './leave-dialog.jsx'
 
-/** Asks about the stream before any navigation away from Live TV, but to the remote of a cast. */
+/** Asks about the stream before leaving Live TV. Opening the remote during a cast is exempt. */
 export function LeavePrompt ({ channelName }) {
   const store = useStore()
   const isPageVisible = useIsPageVisible()

@@ -11,7 +11,7 @@ export function ProgramsErrorBanner ({ programsQuery }) {
   return (
     <Banner
       icon='alert-outline'
-      title='Programs did not load'
+      title='Programs not updated'
       message='You can still watch a channel.'
       actionLabel='Retry'
       loading={programsQuery.isFetching}
