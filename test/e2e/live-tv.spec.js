@@ -1,0 +1,171 @@
+import { addMinutes } from 'date-fns'
+
+import { paths } from '#app/navigation/paths.js'
+import { pressChannel, tuneChannel, waitUntilLive } from '#test/fixtures/live-tv.js'
+import { expect, test } from '#test/fixtures/test.js'
+
+const getButton = (scope, name) => scope.getByRole('button', { name, exact: true })
+
+async function listTunedChannels ({ client }) {
+  const { tuners } = await client.getStatus()
+  return tuners.map(({ channelName }) => channelName)
+}
+
+async function recordOnArena (server) {
+  const programs = [{ title: 'Cup Final', channelKey: 'arena', start: new Date() }]
+  const [{ id: programId }] = await server.addPrograms(programs)
+  await server.client.createSchedule({ schedule: { name: 'Cup', type: 'once', programId } })
+  await expect.poll(() => listTunedChannels(server)).toEqual(['Arena'])
+}
+
+test.use({ tunerCount: 1 })
+
+test('a group lists its channels with the current and next program', async ({
+  page, app, server
+}) => {
+  const [start, stop] = [addMinutes(new Date(), -20), addMinutes(new Date(), 40)]
+  await server.addPrograms([
+    { title: 'Cup Final', channelKey: 'arena', start, stop },
+    { title: 'Match Report', channelKey: 'arena', start: stop }
+  ])
+  await app.open({ path: paths.liveTv })
+
+  await getButton(page, 'Channel group: All channels').click()
+  await page.getByRole('menuitem', { name: 'Sport' }).click()
+
+  const row = page.getByRole('button', { name: '· Arena' })
+  await expect(row).toContainText(/min left.*Cup Final.*Match Report/)
+  await expect(page.getByRole('button', { name: '· Meridian' })).toBeHidden()
+})
+
+test('Watch live on Program Detail shows its channel tuned', async ({ page, app, server }) => {
+  const [program] = await server.addPrograms([
+    { title: 'Encore', channelKey: 'tempo', start: addMinutes(new Date(), -5) }
+  ])
+  await app.open({ path: paths.program(program.id) })
+
+  await getButton(page, 'Watch live').click()
+
+  await waitUntilLive(page, 'Tempo')
+  await expect(page.getByRole('button', { name: '· Tempo' })).toBeInViewport({ ratio: 0.9 })
+})
+
+test('the panel does not hide the row that was pressed', async ({ page, app }) => {
+  await app.open({ path: paths.liveTv })
+
+  await tuneChannel(page, 'Kite')
+
+  await expect(page.getByRole('button', { name: '· Kite' })).toBeInViewport({ ratio: 0.9 })
+})
+
+test('a channel without a signal can be tuned again', async ({ page, app, tuner }) => {
+  tuner.switches.hasSignal = false
+  await app.open({ path: paths.liveTv })
+  await pressChannel(page, 'Terra')
+  await expect(page.getByRole('alert')).toContainText('No signal')
+
+  tuner.switches.hasSignal = true
+  await getButton(page, 'Tune again').click()
+
+  await expect(getButton(page, 'Watch on phone')).toBeEnabled()
+})
+
+test('without a free tuner, one tap tunes the channel being recorded', async ({
+  page, app, server
+}) => {
+  await recordOnArena(server)
+  await app.open({ path: paths.liveTv })
+  await pressChannel(page, 'Terra')
+
+  const sheet = page.getByRole('dialog', { name: 'No tuner available' })
+  await sheet.getByRole('button', { name: 'Recording Cup Final' }).click()
+
+  await expect(page.getByRole('heading', { name: 'Live · Arena' })).toBeVisible()
+})
+
+test('offline, the saved channels are listed but cannot be tuned', async ({
+  page, app, server
+}) => {
+  const row = page.getByRole('button', { name: '· Terra' })
+  await app.open({ path: paths.liveTv })
+  await row.waitFor()
+
+  server.faults.droppedConnection = true
+  await app.restart()
+
+  await expect(page.getByText('Showing saved data')).toBeVisible()
+  await expect(row).toBeDisabled()
+})
+
+test.describe('with a tuned channel', () => {
+  test.beforeEach(async ({ page, app }) => {
+    await app.open({ path: paths.liveTv })
+    await tuneChannel(page, 'Terra')
+  })
+
+  test('the phone receives a URL that serves MPEG-TS', async ({ page, app }) => {
+    await getButton(page, 'Watch on phone').click()
+
+    await expect.poll(app.listIntents).toMatchObject([{ title: 'Terra · Live TV' }])
+    const [{ url }] = await app.listIntents()
+    const reader = (await fetch(url)).body.getReader()
+    const { value: [syncByte] } = await reader.read()
+    await reader.cancel()
+    expect(syncByte).toBe(0x47)
+  })
+
+  test('a phone without a player shows the install message', async ({ page, app }) => {
+    await app.setStandIn('videoPlayer', { isInstalled: false })
+
+    await getButton(page, 'Watch on phone').click()
+
+    await expect(page.getByRole('dialog'))
+      .toContainText('Install a video player that plays .ts files from network shares')
+  })
+
+  test('a cast opens the remote without a prompt', async ({ page, kodi }) => {
+    await getButton(page, 'Send to media center').click()
+
+    await expect(page.getByRole('heading', { name: 'Remote' })).toBeVisible()
+    expect(kodi.getPlayback().file).toMatch(/\/live\.ts$/)
+  })
+
+  test('Stop frees the tuner', async ({ page, server }) => {
+    await getButton(page, 'Stop').click()
+
+    await expect.poll(() => listTunedChannels(server)).toEqual([])
+  })
+
+  test('a channel change reuses the only tuner', async ({ page, server }) => {
+    await tuneChannel(page, 'Meridian')
+
+    expect(await listTunedChannels(server)).toEqual(['Meridian'])
+  })
+
+  test('the app says that a recording took the tuner', async ({ page, server }) => {
+    await recordOnArena(server)
+
+    await expect(page.getByRole('alert')).toContainText('A recording needed the tuner')
+  })
+
+  test('leaving a stream that nothing plays stops it', async ({ page, app, server }) => {
+    const prompt = page.getByRole('dialog', { name: 'Stop live TV?' })
+    await app.openTab('Schedules')
+    await expect(prompt.getByRole('button')).toHaveText(['Stay', 'Stop'])
+
+    await getButton(prompt, 'Stop').click()
+
+    await expect(page.getByRole('tab', { name: 'Schedules', selected: true })).toBeVisible()
+    await expect.poll(() => listTunedChannels(server)).toEqual([])
+  })
+
+  test('Keep playing leaves the stream with its player', async ({ page, app, server }) => {
+    await getButton(page, 'Watch on phone').click()
+    await app.pressBack()
+
+    await getButton(page, 'Keep playing').click()
+
+    await expect(page.getByRole('tab', { name: 'Recordings', selected: true })).toBeVisible()
+    expect(await listTunedChannels(server)).toEqual(['Terra'])
+  })
+})
