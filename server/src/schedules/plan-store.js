@@ -41,7 +41,8 @@ export function createPlanStore ({ database, config, logger }) {
     plan = calculatePlan()
     entriesByProgramId = new Map()
     for (const entry of plan) {
-      entriesByProgramId.set(entry.programId, entry).set(entry.guideProgramId, entry)
+      entriesByProgramId.set(entry.programId, entry)
+      if (entry.status === 'recording') entriesByProgramId.set(entry.guideProgramId, entry)
     }
     for (const listener of listeners) listener(plan)
   }
