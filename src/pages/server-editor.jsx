@@ -1,3 +1,4 @@
+import { useState } from 'react'
 import { useSelector } from 'react-redux'
 import { useParams } from 'react-router-native'
 
@@ -8,7 +9,9 @@ import { selectServers } from '#app/store/servers.js'
 
 export function ServerEditorPage () {
   const { serverId } = useParams()
-  const server = useSelector(selectServers).find(({ id }) => id === serverId)
+  const servers = useSelector(selectServers)
+  // A deletion or a changed address removes `serverId` from the store before this page closes.
+  const [server] = useState(servers.find(({ id }) => id === serverId))
   const { password, isLoading } = useSavedPassword(serverId)
 
   if (isLoading) return <Page title='Server' hasConnectionBanner={false} />

@@ -1,6 +1,7 @@
 import { v4 as createUuid } from '@lukeed/uuid'
 import { createAction } from '@reduxjs/toolkit'
 
+import { formatAddress } from '#app/api/transport.js'
 import { deleteServerData } from '#app/storage/server-data.js'
 import { findActiveServer } from '#app/storage/settings.js'
 import { evictClient } from './clients.js'
@@ -13,9 +14,17 @@ export const selectActiveServerId = (state) => selectActiveServer(state)?.id
 
 export const serverSaved = createAction('servers/serverSaved')
 
-/** Creates or updates a server and resolves with its id. The first server becomes active. */
+/**
+ * Creates or updates a server and resolves with its id, which changes with its address. The first
+ * server becomes active.
+ */
 export function saveServer ({ id = createUuid(), password, ...fields }) {
-  return async (dispatch) => {
+  return async (dispatch, getState) => {
+    const savedServer = selectServers(getState()).find((server) => server.id === id)
+    if (savedServer && formatAddress(savedServer) !== formatAddress(fields)) {
+      return dispatch(replaceServer(id, { password, ...fields }))
+    }
+
     await dispatch(writePassword(id, password))
     await dispatch(updateSettings(({ servers }) => {
       const defaults = { isActive: servers.length === 0, prefersStreaming: false, lastOkAt: null }
@@ -23,6 +32,26 @@ export function saveServer ({ id = createUuid(), password, ...fields }) {
     }))
     dispatch(evictClient(id))
     dispatch(serverSaved(id))
+    return id
+  }
+}
+
+/**
+ * Another server may answer at a changed address. A new id separates it from the saved data, the
+ * alert state and the pending requests of `previousId`. The share mappings are kept.
+ */
+function replaceServer (previousId, { password, ...fields }) {
+  return async (dispatch) => {
+    const id = createUuid()
+    await dispatch(writePassword(id, password))
+    await dispatch(updateSettings(({ servers, shareMappings }) => {
+      const server = servers.find((server) => server.id === previousId)
+      Object.assign(server, fields, { id, lastOkAt: null })
+      for (const mapping of shareMappings) {
+        if (mapping.serverId === previousId) mapping.serverId = id
+      }
+    }))
+    await dispatch(deleteLocalData(previousId))
     return id
   }
 }
@@ -42,7 +71,7 @@ export function markServerReached (serverId) {
 
 /** Deletes a server with its password, share mappings and saved data. */
 export function deleteServer (serverId) {
-  return async (dispatch, getState, { deviceAdapters }) => {
+  return async (dispatch) => {
     await dispatch(updateSettings((settings) => {
       settings.servers = settings.servers.filter(({ id }) => id !== serverId)
       settings.shareMappings = settings.shareMappings.filter(
@@ -52,6 +81,12 @@ export function deleteServer (serverId) {
         settings.servers[0].isActive = true
       }
     }))
+    await dispatch(deleteLocalData(serverId))
+  }
+}
+
+function deleteLocalData (serverId) {
+  return async (dispatch, getState, { deviceAdapters }) => {
     dispatch(evictClient(serverId))
     await deviceAdapters.secureStorage.deletePassword(serverId)
     await deleteServerData(deviceAdapters.keyValueStorage, serverId)
