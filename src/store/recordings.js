@@ -24,6 +24,7 @@ const recordingsApi = serverApi.injectEndpoints({
         if (!recording) return
         dispatch(serverApi.util.updateQueryData('getRecording', { recordingId }, () => recording))
         dispatch(updateListedRecording(recording))
+        dispatch(refetchIfPatchIsLost(recordingId))
       }
     }),
     deleteRecording: build.mutation({
@@ -32,7 +33,9 @@ const recordingsApi = serverApi.injectEndpoints({
       invalidatesTags: ['Status'],
       async onQueryStarted ({ recordingId }, { dispatch, queryFulfilled }) {
         const { error } = await settleQuery(queryFulfilled)
-        if (!error) dispatch(removeListedRecording(recordingId))
+        if (error) return
+        dispatch(removeListedRecording(recordingId))
+        dispatch(refetchIfPatchIsLost(recordingId))
       }
     })
   })
@@ -44,6 +47,20 @@ export const { useUpdateRecordingMutation, useDeleteRecordingMutation } = record
 /** Resolves with `{ data }` or `{ error }`. */
 function settleQuery (queryFulfilled) {
   return queryFulfilled.catch((rejection) => rejection)
+}
+
+/**
+ * A pending response may predate the change and overwrite its patch, and a failed query may have
+ * only saved data, which no patch reaches. The refetch starts once the pending requests settle.
+ */
+function refetchIfPatchIsLost (recordingId) {
+  return (dispatch, getState) => {
+    const state = getState()
+    const queries = [listRecordings.select()(state), getRecording.select({ recordingId })(state)]
+    if (queries.some(({ isLoading, isError }) => isLoading || isError)) {
+      dispatch(serverApi.util.invalidateTags(['Recordings']))
+    }
+  }
 }
 
 function removeListedRecording (recordingId) {
