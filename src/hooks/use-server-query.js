@@ -21,7 +21,8 @@ export function useServerQuery (endpoint, args, options) {
 
   const cacheKey = defaultSerializeQueryArgs({ endpointName: endpoint.name, queryArgs: args })
   const savedResponse = useGetSavedResponseQuery(cacheKey, {
-    skip: options?.skip || currentData !== undefined
+    skip: options?.skip || currentData !== undefined,
+    refetchOnMountOrArgChange: false
   })
 
   const isDeleted = error?.code === 'not_found'

@@ -1,3 +1,4 @@
+import { isAnyOf } from '@reduxjs/toolkit'
 import { differenceInSeconds } from 'date-fns'
 
 import {
@@ -33,11 +34,16 @@ export function listenForConnectionChanges (startListening) {
   })
 
   startListening({
-    actionCreator: requestSucceeded,
-    effect: async (action, { dispatch, getState, getOriginalState }) => {
-      const hasReconnected = selectConnectionStatus(getOriginalState()) !== 'online'
-      if (hasReconnected) dispatch(refetchServerData())
+    matcher: isAnyOf(requestSucceeded, requestFailed),
+    effect: (action, { dispatch, getState, getOriginalState }) => {
+      const isOnline = (state) => selectConnectionStatus(state) === 'online'
+      if (isOnline(getState()) && !isOnline(getOriginalState())) dispatch(refetchServerData())
+    }
+  })
 
+  startListening({
+    actionCreator: requestSucceeded,
+    effect: async (action, { dispatch, getState }) => {
       const { id, lastOkAt } = selectActiveServer(getState())
       if (!lastOkAt || differenceInSeconds(new Date(), lastOkAt) >= LAST_OK_PRECISION_SEC) {
         await dispatch(markServerReached(id))

@@ -25,6 +25,11 @@ export const connectionSlice = createSlice({
 export const { connectionReset, requestSucceeded, requestFailed } = connectionSlice.actions
 export const { selectConnectionStatus, selectIsOffline } = connectionSlice.selectors
 
+/** Returns true for an error that the connection banner reports. */
+export function isConnectionError (error) {
+  return getStatusAfterError(error.code) !== 'online'
+}
+
 function getStatusAfterError (errorCode) {
   if (errorCode === 'unreachable') return 'offline'
   if (errorCode === 'unauthorized' || errorCode === 'too_many_requests') return 'unauthorized'

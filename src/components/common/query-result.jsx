@@ -1,3 +1,4 @@
+import { RefreshErrorBanner } from '#app/components/layout/refresh-error-banner.jsx'
 import { QueryError } from './query-error.jsx'
 import { SkeletonRows } from './skeleton-rows.jsx'
 
@@ -6,7 +7,14 @@ import { SkeletonRows } from './skeleton-rows.jsx'
  * loading, otherwise the error. `notFound` replaces the error for an item that no longer exists.
  */
 export function QueryResult ({ query, skeleton = <SkeletonRows />, notFound, children }) {
-  if (query.data !== undefined) return children(query.data)
+  if (query.data !== undefined) {
+    return (
+      <>
+        <RefreshErrorBanner query={query} />
+        {children(query.data)}
+      </>
+    )
+  }
   if (query.isLoading) return skeleton
   if (notFound && query.error.code === 'not_found') return notFound
   return <QueryError query={query} />

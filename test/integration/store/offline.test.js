@@ -49,8 +49,8 @@ test('refuses a write while offline', async () => {
   expect(error.message).toBe('Changes are off until the server can be reached')
 })
 
-test('refetches a failed query once another request succeeds', async () => {
-  router.get('/channels', (request, response) => response.json([]))
+test.each([200, 503])('refetches a failed query once another gets HTTP %i', async (httpStatus) => {
+  router.get('/channels', (request, response) => response.status(httpStatus).json([]))
   router.get('/recordings', (request, response) => response.json([buildRecording()]))
   await goOffline()
   isReachable = true

@@ -1,0 +1,65 @@
+import { act, fireEvent, screen } from '@testing-library/react-native'
+import { Image } from 'react-native'
+
+import { ApiError } from '#app/api/api-error.js'
+import { refetchServerData } from '#app/store/server-api.js'
+import { buildRecording } from '#test/helpers/api-factories.js'
+import { advanceTime, renderApp } from '#test/helpers/render-app.jsx'
+
+const DATABASE_ERROR = new ApiError({ code: 'database_unavailable', message: 'No database' })
+const NETWORK_ERROR = new ApiError({ code: 'unreachable', message: 'Server not reachable' })
+const THUMBNAIL_URL = 'http://127.0.0.1/night-tram.jpg'
+
+async function renderLoadedList () {
+  const recording = buildRecording({ title: 'Night Tram', thumbnailUrl: THUMBNAIL_URL })
+  const app = await renderApp({ client: { listRecordings: () => [recording] } })
+  await screen.findByText('Night Tram')
+  return app
+}
+
+async function failOneRefresh ({ client, store }, error) {
+  for (const request of [client.listRecordings, client.listActiveRecordings, client.getStatus]) {
+    request.mockRejectedValueOnce(error)
+  }
+  await act(async () => store.dispatch(refetchServerData()))
+}
+
+test('a server error during a refresh is reported above the previous list', async () => {
+  const app = await renderLoadedList()
+
+  await failOneRefresh(app, DATABASE_ERROR)
+
+  expect(await screen.findByRole('status')).toHaveTextContent('Could not refreshNo database')
+  expect(screen.getByText('Night Tram')).toBeOnTheScreen()
+})
+
+test('a successful retry removes the report of a server error', async () => {
+  const app = await renderLoadedList()
+  await failOneRefresh(app, DATABASE_ERROR)
+
+  await app.user.press(await screen.findByRole('button', { name: 'Retry' }))
+  await advanceTime(1000)
+
+  expect(screen.queryByText('Could not refresh')).toBeNull()
+})
+
+test('a thumbnail that failed while offline loads again after the reconnect', async () => {
+  const app = await renderLoadedList()
+  app.client.pingServer.mockRejectedValueOnce(NETWORK_ERROR)
+  await failOneRefresh(app, NETWORK_ERROR)
+  await screen.findByText('Showing saved data')
+  fireEvent(screen.UNSAFE_getByType(Image), 'error')
+
+  await advanceTime(6000)
+
+  expect(screen.UNSAFE_getByType(Image).props.source).toEqual({ uri: THUMBNAIL_URL })
+})
+
+test('an error without saved data stays on screen during the retry', async () => {
+  const app = await renderApp({ client: { listRecordings: () => Promise.reject(DATABASE_ERROR) } })
+  app.client.listRecordings.mockReturnValue(new Promise(() => {}))
+
+  await app.user.press(await screen.findByRole('button', { name: 'Try again' }))
+
+  expect(await screen.findByRole('button', { name: 'Try again', busy: true })).toBeOnTheScreen()
+})
