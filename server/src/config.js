@@ -4,12 +4,13 @@ import { z } from 'zod'
 
 import { isKnownTimeZone } from '#server/schedules/planner/local-time.js'
 
-const UNC_PATH_PATTERN = /^\\\\[^\\]+\\[^\\]/
+// In double quotes, .env turns the \n of a path into a line feed.
+const UNC_PATH_PATTERN = /^\\(\\[^\\\p{Cc}]+){2,}$/u
 
 export class ConfigError extends Error {}
 
 function isSourceLocation (location) {
-  if (!location.includes('://')) return true
+  if (!location.includes('://')) return !location.startsWith('~')
   return /^https?:/i.test(location) && URL.canParse(location)
 }
 
@@ -24,7 +25,7 @@ function createIntegerSchema ({ min, max }) {
 
 const requiredText = z.string('is required')
 const sourceLocation = requiredText.trim()
-  .refine(isSourceLocation, 'must be an http(s) URL or a file path')
+  .refine(isSourceLocation, 'must be an http(s) URL, or a file path without ~')
 
 const environmentSchema = z.object({
   DATABASE_URL: requiredText.trim()
@@ -40,10 +41,11 @@ const environmentSchema = z.object({
     .default('UTC'),
   GUIDE_LANGUAGE: z.string().trim().optional(),
   TUNER_COUNT: createIntegerSchema({ min: 1, max: 64 }).default(2),
-  RECORDINGS_DIRECTORY: requiredText.trim(),
+  RECORDINGS_DIRECTORY: requiredText.trim()
+    .refine(path.isAbsolute, 'must be an absolute path on this computer, such as /srv/tv'),
   RECORDINGS_UNC_PATH: z.string().trim()
     .overwrite(normalizeUncPath)
-    .regex(UNC_PATH_PATTERN, String.raw`must be a UNC path such as \\nas\tv`)
+    .regex(UNC_PATH_PATTERN, String.raw`must be a UNC path in single quotes, such as '\\nas\tv'`)
     .optional(),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error'], 'must be debug, info, warn or error')
     .default('info')

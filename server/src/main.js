@@ -1,23 +1,20 @@
-import { assertAddressAvailable, startHttpServer, stopHttpServer } from '#server/http/server.js'
+import { startHttpServer, stopHttpServer } from '#server/http/server.js'
 import { createApp } from './app.js'
-import { loadConfig } from './config.js'
+import { ConfigError, loadConfig } from './config.js'
 import { createLogger } from './logger.js'
+import { checkPrerequisites } from './prerequisites.js'
 import { startServices } from './services.js'
-import { describeStartupError } from './startup-errors.js'
 
 const SHUTDOWN_TIMEOUT_MS = 20_000
 
-const logger = createLogger({ level: 'info' })
+// When the log is a file on a full disk, its lines are dropped. pino's own destination would
+// throw, and then block the process while it retries.
+process.stdout.on('error', () => null)
+const logger = createLogger({ level: 'info', destination: process.stdout })
 
 function exitWithError (error) {
-  logger.fatal({ err: error }, 'Server failed')
-  process.exit(1)
-}
-
-function exitWithStartupError (error) {
-  const description = describeStartupError(error)
-  if (!description) exitWithError(error)
-  logger.fatal(description)
+  if (error instanceof ConfigError) logger.fatal(error.message)
+  else logger.fatal({ err: error }, 'Server failed')
   process.exit(1)
 }
 
@@ -25,8 +22,7 @@ async function startServer () {
   const config = loadConfig(process.env)
   logger.level = config.logLevel
 
-  // A second instance must fail before it resumes the recordings of the first.
-  await assertAddressAvailable(config)
+  await checkPrerequisites({ config, logger })
   const services = await startServices({ config, logger })
   const httpServer = await startHttpServer(createApp(services), config)
   logger.info({ host: config.host, port: httpServer.address().port }, 'Server listening')
@@ -47,7 +43,7 @@ process.on('uncaughtException', exitWithError)
 
 // The listeners stay, because Ctrl-C under `npm start` delivers the signal twice.
 const stopSignal = new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve))
-const server = await startServer().catch(exitWithStartupError)
+const server = await startServer().catch(exitWithError)
 const signal = await stopSignal
 logger.info({ signal }, 'Server stopping')
 await stopServer(server)

@@ -44,10 +44,14 @@ for (const [name, value] of [
   ['PORT', '70000'],
   ['TUNER_COUNT', 'two'],
   ['GUIDE_URL', 'ftp://user:secret@guide.example/guide.xml'],
+  ['PLAYLIST_URL', '~/channels.m3u'],
+  ['RECORDINGS_DIRECTORY', '~/Videos'],
+  ['RECORDINGS_DIRECTORY', 'smb://nas/tv'],
+  ['RECORDINGS_UNC_PATH', '//box/tv\new'],
   ['GUIDE_TIME_ZONE', 'Europe/Nowhere'],
   ['RECORDINGS_UNC_PATH', String.raw`C:\tv`]
 ]) {
-  test(`an invalid ${name} is named without its value`, () => {
+  test(`${name}=${JSON.stringify(value)} is rejected by name, without its value`, () => {
     assert.throws(
       () => loadConfig({ ...REQUIRED_VARIABLES, [name]: value }),
       ({ message }) => message.includes(`${name} must`) && !message.includes(value)

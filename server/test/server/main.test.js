@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict'
+import path from 'node:path'
 import { after, before, test } from 'node:test'
 
 import { spawnServer, startServerProcess } from '#test/helpers/server-process.js'
@@ -39,6 +40,15 @@ test('answers while the first import runs', async (t) => {
   assert.equal((await getGuideStatus(server)).isImporting, true)
 })
 
+test('keeps answering when its log cannot be written', async (t) => {
+  const server = await startServer(t)
+
+  server.child.stdout.destroy()
+  await server.api.get('/logged-as-not-found').expect(404)
+
+  await server.api.get('/status').expect(200)
+})
+
 for (const signal of ['SIGTERM', 'SIGINT']) {
   test(`exits with code 0 on ${signal} during an import`, async (t) => {
     const server = await startServer(t, { PLAYLIST_URL: await serveSource(t, () => {}) })
@@ -70,4 +80,21 @@ test('exits with one message when the port is in use', async (t) => {
   const { port } = new URL(await serveSource(t, () => {}))
 
   assert.match(await readStartupFailure({ PORT: port }), /^Cannot listen .*EADDRINUSE/)
+})
+
+test('exits with one message, without the password, when DATABASE_URL is malformed', async () => {
+  const message = await readStartupFailure({ DATABASE_URL: 'postgresql://a:SECRET#@127.0.0.1:1/b' })
+
+  assert.match(message, /^Cannot use PostgreSQL .*percent-encoded/)
+  assert.doesNotMatch(message, /SECRET/)
+})
+
+test('exits with one message when ffmpeg is not installed', async () => {
+  assert.match(await readStartupFailure({ PATH: import.meta.dirname }), /^Cannot run ffmpeg/)
+})
+
+test('exits with one message when the recordings directory cannot be created', async () => {
+  const RECORDINGS_DIRECTORY = path.join(import.meta.filename, 'recordings')
+
+  assert.match(await readStartupFailure({ RECORDINGS_DIRECTORY }), /^Cannot write to RECORDINGS_/)
 })
