@@ -18,6 +18,9 @@ export function applyPlanEntry ({ session, entry, now }) {
     if (hasChanged) session.saveState()
   }
 
+  // Until its row is stored, the planner takes a running recording for the remainder of a missed
+  // program, which gives way to a repeat or to any other program.
+  const isCancelled = !isPlanned && session.isKnownToPlanner()
   if (now >= recording.stop) capture.close()
-  else if (!isPlanned) capture.close(USER_REASONS.cancelled)
+  else if (isCancelled) capture.close(USER_REASONS.cancelled)
 }

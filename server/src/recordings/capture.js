@@ -1,21 +1,26 @@
 import { PassThrough } from 'node:stream'
 
 import { SERVER_FAILURES } from './gap-reasons.js'
-import { appendGap, hasClockJumped } from './gaps.js'
+import { appendGap, discardRecordedTime, hasClockJumped } from './gaps.js'
 
 // About 35 s of HD video, which covers a disk that has to spin up.
 const MAX_BUFFER_BYTES = 64 * 1024 * 1024
+const WRITE_BATCH_BYTES = 1024 * 1024
 
 /**
  * Buffers a tuner's packets in `output`, and notes on `recording` the intervals without packets.
  * Calls `onChange` after each change to `recording` that has to survive a restart.
  */
 export function createCapture ({ recording, tunerPool, timeouts, onChange }) {
-  const output = new PassThrough({ writableHighWaterMark: MAX_BUFFER_BYTES })
+  const output = new PassThrough({
+    writableHighWaterMark: MAX_BUFFER_BYTES,
+    readableHighWaterMark: WRITE_BATCH_BYTES
+  })
   /** @type {'tuning' | 'receiving' | 'interrupted' | 'closed'} */
   let state = 'tuning'
   let interruptionReason = null
   let lease = null
+  let oldestBufferedPacketMs = null
 
   /** Acquires a tuner, unless the capture has one or is closed. */
   function tuneChannel (channel) {
@@ -37,6 +42,7 @@ export function createCapture ({ recording, tunerPool, timeouts, onChange }) {
     if (state === 'receiving') advanceRecordedTime()
     else endGap()
     recording.fileSizeBytes += packets.length
+    if (output.readableLength === 0) oldestBufferedPacketMs = Date.now()
     output.write(packets)
   }
 
@@ -72,5 +78,12 @@ export function createCapture ({ recording, tunerPool, timeouts, onChange }) {
     output.end()
   }
 
-  return { output, tuneChannel, close, getState: () => state }
+  /** Closes after `output` has lost its reader. The buffered packets count as missing. */
+  function abort (reason) {
+    close()
+    if (output.readableLength > 0) discardRecordedTime(recording, oldestBufferedPacketMs)
+    appendGap(recording, { reason, stopMs: recording.stop.getTime() })
+  }
+
+  return { output, tuneChannel, close, abort, getState: () => state }
 }

@@ -9,13 +9,14 @@ export const SERVER_FAILURES = {
   notRunning: 'The server was not running',
   noTuner: 'No tuner was free',
   diskFull: 'The recordings disk is full',
-  diskSlow: 'The recordings disk was too slow',
+  diskSlow: 'The recordings disk was too slow or not reachable',
   fileTooLarge: 'The file reached the largest size that the recordings disk allows',
   fileMissing: 'The file or its folder was removed while recording',
   accessDenied: 'The server is not allowed to write to the recordings folder',
   writeFailed: 'The server could not write to the recordings disk'
 }
 
+// The errors that repeating the operation does not resolve.
 const FAILURES_BY_ERROR_CODE = {
   ENOSPC: SERVER_FAILURES.diskFull,
   EDQUOT: SERVER_FAILURES.diskFull,
@@ -23,7 +24,13 @@ const FAILURES_BY_ERROR_CODE = {
   ENOENT: SERVER_FAILURES.fileMissing,
   EACCES: SERVER_FAILURES.accessDenied,
   EPERM: SERVER_FAILURES.accessDenied,
-  EROFS: SERVER_FAILURES.accessDenied
+  EROFS: SERVER_FAILURES.accessDenied,
+  EEXIST: SERVER_FAILURES.writeFailed
+}
+
+/** A share whose server restarts gives EIO, EHOSTDOWN or ESTALE, for which Node has no name. */
+export function isTransientFileError (error) {
+  return !(error.code in FAILURES_BY_ERROR_CODE)
 }
 
 /** Maps an error of `node:fs` to one of `SERVER_FAILURES`. */

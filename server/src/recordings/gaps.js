@@ -20,3 +20,9 @@ export function appendGap (recording, { reason, stopMs = Date.now() }) {
   )
   recording.gaps.push({ startMs, stopMs, reason })
 }
+
+/** Reverts `recording` to `timeMs`, because the packets received since then were not written. */
+export function discardRecordedTime (recording, timeMs) {
+  recording.gaps = recording.gaps.filter(({ stopMs }) => stopMs <= timeMs)
+  recording.recordedUntilMs = timeMs
+}

@@ -11,7 +11,7 @@ const LIST_COLUMNS = `
   status, failure_reason AS "failureReason", relative_path AS "relativePath",
   file_size_bytes AS "fileSizeBytes", video_token AS "videoToken",
   thumbnail_token AS "thumbnailToken", last_position_sec AS "lastPositionSec",
-  is_watched AS "isWatched"`
+  is_watched AS "isWatched", gaps -> -1 ->> 'reason' AS "lastGapReason"`
 const TABLES = 'recordings JOIN channels ON channels.id = channel_id'
 
 export async function listEndedRecordings (database, { endedAfter = null }) {

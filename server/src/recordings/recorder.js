@@ -12,7 +12,7 @@ const RECONCILE_INTERVAL_MS = 250
 
 /** Creates the service that keeps one recording session running for each due entry of the plan. */
 export function createRecorder (services) {
-  const { database, config, logger, planStore, timeouts } = services
+  const { database, logger, planStore, timeouts } = services
   const shutdownController = new AbortController()
   const shutdownSignal = shutdownController.signal
   const registry = createSessionRegistry({ services, shutdownSignal })
@@ -24,7 +24,7 @@ export function createRecorder (services) {
 
   /** Resumes the interrupted recordings and reports the missed ones. Requires a loaded plan. */
   async function start () {
-    const interruptedRecordings = await restoreRecordingStates({ database, config })
+    const interruptedRecordings = await restoreRecordingStates(services)
     const missedEntries = await listMissedEntries(database)
     planStore.subscribe(() => {
       if (!shutdownSignal.aborted) latestPlanChange = enqueue(handlePlanChange)

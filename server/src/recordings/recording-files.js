@@ -33,16 +33,15 @@ export function createRecordingFile (recordingsDirectory, recording) {
 /** Opens a file for appending, without the incomplete packet that a crash can leave at its end. */
 export async function reopenRecordingFile (recordingsDirectory, relativePath) {
   const filePath = path.join(recordingsDirectory, relativePath)
-  const stats = await statRecordingFile(recordingsDirectory, relativePath)
-  if (stats) await truncate(filePath, stats.size - (stats.size % PACKET_SIZE_BYTES))
-  else await mkdir(path.dirname(filePath), { recursive: true })
+  const { size } = await stat(filePath)
+  await truncate(filePath, size - (size % PACKET_SIZE_BYTES))
   return open(filePath, 'a')
 }
 
-/** Returns the file's `fs.Stats`, or null if the recording has no accessible file. */
+/** Returns the file's `fs.Stats`, or null if it does not exist. Rejects on any other error. */
 export async function statRecordingFile (recordingsDirectory, relativePath) {
   if (!relativePath) return null
-  return stat(path.join(recordingsDirectory, relativePath)).catch(() => null)
+  return stat(path.join(recordingsDirectory, relativePath)).catch(ignoreMissingPath)
 }
 
 /**
@@ -53,7 +52,7 @@ export function deleteRecordingFiles (recordingsDirectory, relativePath) {
   return runExclusively(async () => {
     const rootDirectory = await realpath(recordingsDirectory)
     const filePath = path.join(rootDirectory, relativePath)
-    const directory = await resolveExistingPath(path.dirname(filePath))
+    const directory = await realpath(path.dirname(filePath)).catch(ignoreMissingPath)
     if (!directory) return
     if (!path.join(directory, path.sep).startsWith(path.join(rootDirectory, path.sep))) {
       throw new Error(`relativePath "${relativePath}" resolves outside RECORDINGS_DIRECTORY`)
@@ -71,11 +70,7 @@ async function listOrCreateDirectory (directory) {
   return readdir(directory)
 }
 
-async function resolveExistingPath (unresolvedPath) {
-  try {
-    return await realpath(unresolvedPath)
-  } catch (error) {
-    if (error.code === 'ENOENT') return null
-    throw error
-  }
+function ignoreMissingPath (error) {
+  if (error.code === 'ENOENT') return null
+  throw error
 }

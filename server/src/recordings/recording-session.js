@@ -2,7 +2,6 @@ import { clamp } from 'date-fns'
 
 import { createCapture } from './capture.js'
 import { classifyFileError } from './gap-reasons.js'
-import { appendGap } from './gaps.js'
 import { determineOutcome } from './outcome.js'
 import { saveRecording } from './recorder-queries.js'
 import { deleteRecordingFiles, statRecordingFile } from './recording-files.js'
@@ -21,6 +20,7 @@ export function startRecordingSession ({ recording, services, shutdownSignal }) 
   const enqueue = createRetryQueue({ logger, timeouts, signal: shutdownSignal })
   const capture = createCapture({ recording, tunerPool, timeouts, onChange: saveState })
   let isSuspended = false
+  let isKnownToPlanner = false
 
   function saveState () {
     return enqueue(() => saveRecording(database, recording))
@@ -29,21 +29,23 @@ export function startRecordingSession ({ recording, services, shutdownSignal }) 
   async function saveAndReplan () {
     await saveState()
     await enqueue(() => planStore.replan({ isGuideUnchanged: true }))
+    isKnownToPlanner = true
   }
 
   async function run () {
     logger.info(recording.relativePath ? 'Recording resumed' : 'Recording started')
+    saveAndReplan()
     try {
-      const input = capture.output
-      await writeRecording({ recordingsDirectory, recording, input, onCreate: saveAndReplan })
+      await writeRecording({
+        recordingsDirectory, recording, input: capture.output, logger, timeouts, onCreate: saveState
+      })
     } catch (error) {
       logger.error({ err: error }, 'Writing the recording failed')
-      capture.close()
-      appendGap(recording, { reason: classifyFileError(error), stopMs: recording.stop.getTime() })
+      if (!isSuspended) capture.abort(classifyFileError(error))
     }
     if (isSuspended) return saveState()
 
-    await inspectFile()
+    await inspectFile().catch((error) => logger.warn({ err: error }, 'Inspecting the file failed'))
     const outcome = determineOutcome(recording)
     const { start, stop, recordedUntilMs } = recording
     Object.assign(recording, outcome)
@@ -57,11 +59,11 @@ export function startRecordingSession ({ recording, services, shutdownSignal }) 
     const { relativePath } = recording
     const stats = await statRecordingFile(recordingsDirectory, relativePath)
     recording.fileSizeBytes = stats?.size ?? 0
-    if (!relativePath || recording.fileSizeBytes > 0) return
+    // A missing file keeps its path, because it returns if its disk was only unmounted.
+    if (!stats || stats.size > 0) return
 
     recording.relativePath = null
     await deleteRecordingFiles(recordingsDirectory, relativePath)
-      .catch((error) => logger.warn({ err: error }, 'Deleting the empty file failed'))
   }
 
   /** Closes the file and leaves the status `recording`, so that the next start resumes it. */
@@ -71,5 +73,13 @@ export function startRecordingSession ({ recording, services, shutdownSignal }) 
     capture.close()
   }
 
-  return { recording, capture, saveState, saveAndReplan, suspend, finished: run() }
+  return {
+    recording,
+    capture,
+    saveState,
+    saveAndReplan,
+    suspend,
+    isKnownToPlanner: () => isKnownToPlanner,
+    finished: run()
+  }
 }

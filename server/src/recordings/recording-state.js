@@ -39,13 +39,24 @@ export function createRecordingState ({ entry, lateStartReason }) {
 }
 
 /** Returns the states of the recordings that a shutdown or a crash interrupted. */
-export async function restoreRecordingStates ({ database, config }) {
+export async function restoreRecordingStates ({ database, config, logger }) {
   const recordings = await listUnfinishedRecordings(database)
   for (const recording of recordings) {
-    const stats = await statRecordingFile(config.recordingsDirectory, recording.relativePath)
-    recording.fileSizeBytes = stats?.size ?? 0
-    recording.recordedUntilMs = recording.fileSizeBytes > 0 ? stats.mtime.getTime() : null
+    Object.assign(recording, { fileSizeBytes: 0, recordedUntilMs: null })
+    await restoreFileState(config.recordingsDirectory, recording)
+      .catch((error) => logger.warn({ err: error }, 'Inspecting the file failed'))
     appendGap(recording, { reason: SERVER_FAILURES.notRunning })
   }
   return recordings
+}
+
+async function restoreFileState (recordingsDirectory, recording) {
+  if (!recording.relativePath) return
+  const stats = await statRecordingFile(recordingsDirectory, recording.relativePath)
+  if (!stats) {
+    Object.assign(recording, { relativePath: null, gaps: [] })
+    appendGap(recording, { reason: SERVER_FAILURES.fileMissing })
+  } else if (stats.size > 0) {
+    Object.assign(recording, { fileSizeBytes: stats.size, recordedUntilMs: stats.mtime.getTime() })
+  }
 }

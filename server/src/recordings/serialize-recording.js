@@ -1,6 +1,11 @@
 import path from 'node:path'
 
+import { differenceInSeconds } from 'date-fns'
+
+import { isFault } from './gap-reasons.js'
+
 const MEDIA_PATH = '/api/v1/media'
+const TRUNCATION_TOLERANCE_SEC = 30
 
 /** Converts a row of `queries.js` to the API's Recording. */
 export function serializeRecording (row, config) {
@@ -21,6 +26,7 @@ export function serializeRecording (row, config) {
     programStop: row.programStop,
     status: row.status,
     failureReason: row.failureReason,
+    isTruncated: isTruncated(row),
     lastPositionSec: row.lastPositionSec,
     isWatched: row.isWatched,
     fileSizeBytes: row.fileSizeBytes,
@@ -41,6 +47,11 @@ export function serializeActiveRecording (row, session) {
     stop: row.stop,
     state: session?.capture.getState() === 'interrupted' ? 'failed' : 'recording'
   }
+}
+
+function isTruncated ({ status, lastGapReason, programStop, stop }) {
+  return status === 'partial' && isFault(lastGapReason) &&
+    differenceInSeconds(programStop, stop) > TRUNCATION_TOLERANCE_SEC
 }
 
 function buildFilePath (relativePath, { recordingsUncPath, recordingsDirectory }) {

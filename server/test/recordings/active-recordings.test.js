@@ -40,6 +40,7 @@ test('stopping by hand keeps the file as a partial recording', async (t) => {
   const { body: [recording] } = await server.api.get('/recordings').expect(200)
   assert.equal(recording.status, 'partial')
   assert.equal(recording.failureReason, 'The recording was stopped by hand (20 min missing).')
+  assert.equal(recording.isTruncated, false)
   assert.ok(hasWholePackets(await readFile(recording.filePath)))
   await server.api.get('/active-recordings').expect(200, [])
   await server.api.get('/upcoming-recordings').expect(200, [])

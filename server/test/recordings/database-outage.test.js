@@ -63,6 +63,25 @@ test('a program that starts and ends during an outage is recorded and then liste
   assert.ok(hasWholePackets(await readFile(recording.filePath)))
 })
 
+test('a replan does not cancel a running recording whose row is not stored yet', async (t) => {
+  const { streamUrl } = await startStreamSource(t)
+  const server = await startRecorderServer(t, { config: { tunerCount: 1 } })
+  const { database } = server
+  const channel = await insertChannel(database, { streamUrl })
+  await database.query('ALTER TABLE recordings ADD CONSTRAINT reject_rows CHECK (false)')
+  const program = await scheduleProgram(server, { channel })
+  const filePath = await waitUntil(() => findVideoFile(server.config.recordingsDirectory))
+  await waitForGrowth(filePath)
+  server.setClock(addMinutes(program.start, 10))
+
+  const otherChannel = await insertChannel(database)
+  await scheduleProgram(server, { channel: otherChannel, start: addMinutes(program.start, 20) })
+  await waitForGrowth(filePath)
+  await database.query('ALTER TABLE recordings DROP CONSTRAINT reject_rows')
+
+  assert.equal((await finishProgram(server, program)).status, 'complete')
+})
+
 test('a shutdown during an outage finishes and leaves the recording resumable', async (t) => {
   const source = await startStreamSource(t)
   const { server, proxy } = await startProxiedServer(t)

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict'
-import { open, readFile, rm, writeFile } from 'node:fs/promises'
+import { open, readFile, rename, rm, writeFile } from 'node:fs/promises'
 import path from 'node:path'
 import { test } from 'node:test'
 
@@ -8,38 +8,99 @@ import { addMinutes } from 'date-fns'
 import { createCapture } from '#server/recordings/capture.js'
 import { insertChannel } from '#test/helpers/guide-factories.js'
 import {
-  finishProgram, scheduleProgram, startRecorderServer, startRecording, waitForEnd
+  finishProgram, scheduleProgram, startRecorderServer, startRecording, waitForEnd, waitForGrowth,
+  waitForRecording
 } from '#test/helpers/recorder.js'
 import { buildRecording } from '#test/helpers/recording-factories.js'
 import { startStreamSource } from '#test/helpers/stream-source.js'
-import { hasWholePackets } from '#test/helpers/transport-stream.js'
+import { countContinuityErrors, hasWholePackets } from '#test/helpers/transport-stream.js'
 import { waitUntil } from '#test/helpers/wait-until.js'
 
 const MEBIBYTE = 1024 * 1024
 
-// A small file system would give a real ENOSPC, but mounting one requires root.
-async function simulateFullDisk (testContext) {
+// A small or disconnected file system would give real errors, but mounting one requires root.
+async function mockWriteError (testContext, code) {
   const fileHandle = await open(import.meta.filename)
   await fileHandle.close()
-  const error = Object.assign(new Error('no space left on device'), { code: 'ENOSPC' })
-  for (const method of ['write', 'writev']) {
-    testContext.mock.method(Object.getPrototypeOf(fileHandle), method, () => Promise.reject(error))
-  }
+  const error = Object.assign(new Error('write failed'), { code })
+  const rejectWrite = () => Promise.reject(error)
+  return testContext.mock.method(Object.getPrototypeOf(fileHandle), 'appendFile', rejectWrite).mock
+}
+
+/** Records the first 10 minutes of a program of 30 minutes. */
+async function recordTenMinutes (testContext) {
+  const source = await startStreamSource(testContext)
+  const server = await startRecorderServer(testContext, { timeouts: { diskRetryDelayMs: 100 } })
+  const { program, recording } = await startRecording(server, { source })
+  server.setClock(addMinutes(program.start, 10))
+  await waitForGrowth(recording.filePath)
+  return { server, program, filePath: recording.filePath }
+}
+
+/** Waits until the server has received a few more seconds of the test clip. */
+async function waitForPackets (server, program) {
+  const { fileSizeBytes: initialSize } = await waitForRecording(server, program)
+  await waitForRecording(server, program, ({ fileSizeBytes }) =>
+    fileSizeBytes > initialSize + 200_000
+  )
 }
 
 test('a full disk ends the recording, keeps its file and frees the tuner', async (t) => {
-  const source = await startStreamSource(t)
-  const server = await startRecorderServer(t)
-  const { program } = await startRecording(server, { source })
-  server.setClock(addMinutes(program.start, 10))
+  const { server, program } = await recordTenMinutes(t)
 
-  await simulateFullDisk(t)
+  await mockWriteError(t, 'ENOSPC')
   const recording = await waitForEnd(server, program)
 
   assert.equal(recording.status, 'partial')
   assert.equal(recording.failureReason, 'The recordings disk is full (20 min missing).')
+  assert.equal(recording.isTruncated, true)
   assert.ok(hasWholePackets(await readFile(recording.filePath)))
   assert.deepEqual((await server.api.get('/status').expect(200)).body.tuners, [])
+})
+
+test('a disk that fails for a few seconds loses no packet', async (t) => {
+  const { server, program, filePath } = await recordTenMinutes(t)
+
+  const writeMock = await mockWriteError(t, 'EIO')
+  await waitForPackets(server, program)
+  writeMock.restore()
+  await waitForGrowth(filePath)
+
+  assert.equal((await finishProgram(server, program)).status, 'complete')
+  assert.equal(countContinuityErrors(await readFile(filePath)), 0)
+})
+
+test('buffered video that never reaches the disk is reported as missing', async (t) => {
+  const { server, program } = await recordTenMinutes(t)
+
+  await mockWriteError(t, 'EIO')
+  await waitForPackets(server, program)
+  const { failureReason } = await finishProgram(server, program)
+
+  assert.equal(failureReason, 'The server could not write to the recordings disk (20 min missing).')
+})
+
+test('a recording whose disk is unmounted at its end keeps the path of its file', async (t) => {
+  const { server, program } = await recordTenMinutes(t)
+  const { recordingsDirectory } = server.config
+
+  await rename(recordingsDirectory, `${recordingsDirectory}-unmounted`)
+  const { httpUrl } = await finishProgram(server, program)
+  await rename(`${recordingsDirectory}-unmounted`, recordingsDirectory)
+
+  assert.equal((await fetch(server.origin + httpUrl, { method: 'HEAD' })).status, 200)
+})
+
+test('a file that is deleted during a restart is reported as missing', async (t) => {
+  const { server, program, filePath } = await recordTenMinutes(t)
+  await server.services.recorder.stop()
+
+  await rm(filePath)
+  await server.restart()
+  await waitForPackets(server, program)
+
+  const { failureReason } = await finishProgram(server, program)
+  assert.match(failureReason, /^The file or its folder was removed .*\(10 min missing\)\.$/)
 })
 
 test('a file that cannot be created fails the recording at once', async (t) => {
@@ -85,5 +146,5 @@ test('a stalled disk causes a gap instead of unbounded buffering', async () => {
   capture.output.resume()
   await waitUntil(() => capture.output.writableLength === 0)
   sendPackets(packets)
-  assert.equal(recording.gaps.at(-1).reason, 'The recordings disk was too slow')
+  assert.equal(recording.gaps.at(-1).reason, 'The recordings disk was too slow or not reachable')
 })
