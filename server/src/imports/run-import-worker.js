@@ -25,6 +25,8 @@ export async function runImportWorker ({ config, timeouts, signal }) {
     workerData: { config, idleTimeoutMs: downloadIdleTimeoutMs },
     resourceLimits: RESOURCE_LIMITS
   })
+  // `once` stops listening at the result, and a later 'error' event would end the process.
+  worker.on('error', () => null)
 
   try {
     const endSignal = AbortSignal.any([signal, timeoutSignal])

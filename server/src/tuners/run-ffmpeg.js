@@ -8,6 +8,8 @@ import { classifySourceFailure, SOURCE_FAILURES } from './source-failures.js'
 // SIGTERM lets ffmpeg close an RTSP session, but does not interrupt a blocked read.
 const SIGKILL_DELAY_MS = 300
 const MAX_STDERR_LINE_COUNT = 10
+// Lines with a URL or a path, a host name, or the text of an RTMP server, which quotes the key.
+const ADDRESS_LINE_PATTERN = /\/|hostname|Server error/
 
 /**
  * Runs ffmpeg until it exits, writes nothing for `timeoutMs`, or `signal` aborts. Resolves only
@@ -17,6 +19,8 @@ const MAX_STDERR_LINE_COUNT = 10
 export async function runFfmpeg ({ ffmpegArguments, timeoutMs, signal, onPackets }) {
   signal.throwIfAborted()
   const ffmpeg = spawn('ffmpeg', ffmpegArguments, { stdio: ['ignore', 'pipe', 'pipe'] })
+  // A process that cannot be spawned may have no stdout, and its 'error' event needs a listener.
+  if (ffmpeg.pid === undefined) await once(ffmpeg, 'spawn')
   let stderrLines = []
   let hasOutput = false
   let hasTimedOut = false
@@ -51,7 +55,7 @@ export async function runFfmpeg ({ ffmpegArguments, timeoutMs, signal, onPackets
     signal.removeEventListener('abort', terminateProcess)
   }
 
-  const diagnostics = stderrLines.filter((line) => !line.includes('/'))
+  const diagnostics = stderrLines.filter((line) => !ADDRESS_LINE_PATTERN.test(line))
   if (hasTimedOut) return { reason: SOURCE_FAILURES.silent, diagnostics }
   if (hasOutput) return { reason: SOURCE_FAILURES.closed, diagnostics }
   return { reason: classifySourceFailure(stderrLines.join('\n')), diagnostics }
