@@ -2,12 +2,12 @@ import { listCancellations } from './cancellation-queries.js'
 import { matchSchedule } from './planner/match-schedule.js'
 import { listCandidatePrograms } from './program-queries.js'
 import { listSchedules } from './queries.js'
-import { listActiveRecordings, listHistory } from './recording-queries.js'
+import { listActiveRecordings, loadHistory } from './recording-queries.js'
 
 export const EMPTY_PLAN_INPUTS = {
   schedules: [],
   activeRecordings: [],
-  history: [],
+  history: { endedProgramIds: new Set(), recordedEpisodeKeys: new Set() },
   cancelledProgramIds: new Set()
 }
 
@@ -28,7 +28,7 @@ export async function loadPlanInputs (database, { cachedSchedules }) {
 
   // In this order, a recording that ends between the two queries is in at least one result.
   const activeRecordings = await listActiveRecordings(database)
-  const history = await listHistory(database)
+  const history = await loadHistory(database)
   const cancellations = await listCancellations(database)
   const cancelledProgramIds = new Set(cancellations.map(({ id }) => id))
   return { schedules, activeRecordings, history, cancelledProgramIds }

@@ -13,11 +13,16 @@ export async function listActiveRecordings (database) {
   ))
 }
 
-export async function listHistory (database) {
-  const { rows } = await database.query(
-    'SELECT program_id AS "programId", episode_key AS "episodeKey", status FROM recording_history'
+/** Returns the airings whose recording has recently ended, and the episodes recorded in full. */
+export async function loadHistory (database) {
+  const { rows: [{ programIds, episodeKeys }] } = await database.query(
+    `SELECT
+       json_agg(program_id) FILTER (WHERE ended_at > now() - interval '7 days') AS "programIds",
+       json_agg(episode_key) FILTER (WHERE status = 'complete' AND episode_key IS NOT NULL)
+         AS "episodeKeys"
+     FROM recording_history`
   )
-  return rows
+  return { endedProgramIds: new Set(programIds), recordedEpisodeKeys: new Set(episodeKeys) }
 }
 
 /** Lets an airing that was stopped or that failed record again while it is still on air. */

@@ -33,12 +33,19 @@ export function buildActiveRecording ({ program, schedule, ...overrides }) {
   return { program, scheduleId, start: program.start, extendedStop: null, ...overrides }
 }
 
+export function buildHistory (recordedPrograms) {
+  return {
+    endedProgramIds: new Set(recordedPrograms.map(({ id }) => id)),
+    recordedEpisodeKeys: new Set(recordedPrograms.map(({ episodeKey }) => episodeKey))
+  }
+}
+
 /** Plans at 12:00 with two tuners, unless `inputs` says otherwise. */
 export function createPlan ({ schedules, programs, ...inputs }) {
   return planRecordings({
     schedules: schedules.map((schedule) => matchSchedule(schedule, programs)),
     activeRecordings: [],
-    history: [],
+    history: buildHistory([]),
     cancelledProgramIds: new Set(),
     tunerCount: 2,
     now: createDate('12:00'),

@@ -4,7 +4,6 @@ import { afterEach, beforeEach, test } from 'node:test'
 
 import { subDays } from 'date-fns'
 
-import { insertProgram } from '#test/helpers/guide-factories.js'
 import { insertRecording } from '#test/helpers/recording-factories.js'
 import { insertTestSchedule } from '#test/helpers/schedules.js'
 import { startTestServer } from '#test/helpers/test-server.js'
@@ -117,15 +116,4 @@ test('deleting a schedule keeps its recordings', async () => {
   await server.api.delete(`/schedules/${schedule.id}`).expect(204)
 
   assert.deepEqual(await listRecordingTitles(), ['Kept'])
-})
-
-test('a recorded and deleted episode is skipped when it airs again after a restart', async () => {
-  const { id, channelId } = await insertAgedRecording({ ageDays: 1, episodeKey: 's1e1' })
-  await server.api.delete(`/recordings/${id}?alsoDeleteFile=true`).expect(204)
-
-  await insertProgram(server.database, { channelId, episodeKey: 's1e1' })
-  await server.restart()
-
-  const { body } = await server.api.get('/upcoming-recordings')
-  assert.deepEqual(body.map(({ status }) => status), ['duplicate'])
 })

@@ -16,7 +16,7 @@ export function assignPadding (decisions, { timeline, nowMs }) {
 }
 
 function reservePostPadding ({ airing, interval, timeline }) {
-  const requestedStopMs = airing.stop.getTime() + airing.postMs
+  const requestedStopMs = airing.stop.getTime() + airing.settings.postMs
   const padding = { ...interval, startMs: interval.stopMs, stopMs: requestedStopMs }
   const busyPeriod = timeline.findBusyPeriods(padding).at(0)
   if (busyPeriod) padding.stopMs = Math.max(busyPeriod.startMs, padding.startMs)
@@ -25,7 +25,7 @@ function reservePostPadding ({ airing, interval, timeline }) {
 }
 
 function reservePrePadding ({ airing, interval, timeline, nowMs }) {
-  const requestedStartMs = airing.startMs - airing.preMs
+  const requestedStartMs = airing.startMs - airing.settings.preMs
   const startMs = Math.max(requestedStartMs, nowMs)
   const padding = { ...interval, startMs, stopMs: airing.startMs }
   const busyPeriod = timeline.findBusyPeriods(padding).at(-1)

@@ -15,7 +15,7 @@ import { createTunerTimeline } from './tuner-timeline.js'
  * @param {object} inputs
  * @param {object[]} inputs.schedules Results of `matchSchedule`, oldest first.
  * @param {object[]} inputs.activeRecordings
- * @param {{ programId: string, episodeKey: ?string, status: string }[]} inputs.history
+ * @param {{ endedProgramIds: Set<string>, recordedEpisodeKeys: Set<string> }} inputs.history
  * @param {Set<string>} inputs.cancelledProgramIds
  * @param {number} inputs.tunerCount
  * @param {Date} inputs.now
@@ -46,18 +46,18 @@ export function willRecord ({ status }) {
 function comparePrecedence (left, right) {
   return Number(left.recording === null) - Number(right.recording === null) ||
     Number(left.missesStart) - Number(right.missesStart) ||
-    right.priorityRank - left.priorityRank ||
-    left.scheduleIndex - right.scheduleIndex ||
+    right.settings.priorityRank - left.settings.priorityRank ||
+    left.settings.scheduleIndex - right.settings.scheduleIndex ||
     left.startMs - right.startMs ||
     (left.program.id < right.program.id ? -1 : 1)
 }
 
-function createEntry ({ program, guideProgramId, ownerScheduleId, scheduleIds, stop }) {
+function createEntry ({ program, guideProgramId, settings, stop }) {
   return {
     programId: program.id,
     guideProgramId,
-    scheduleId: ownerScheduleId,
-    scheduleIds,
+    scheduleId: settings.ownerScheduleId,
+    scheduleIds: settings.scheduleIds,
     channelId: program.channelId,
     title: program.title,
     episodeTitle: program.episodeTitle,

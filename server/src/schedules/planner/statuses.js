@@ -3,9 +3,6 @@
  * @param {object[]} decisions In order of precedence.
  */
 export function assignStatuses (decisions, { history, cancelledProgramIds, timeline }) {
-  const recordedEpisodeKeys = new Set(
-    history.filter(({ status }) => status === 'complete').map(({ episodeKey }) => episodeKey)
-  )
   const plannedAiringsByEpisodeKey = new Map()
 
   function findReplacement (airing) {
@@ -15,8 +12,8 @@ export function assignStatuses (decisions, { history, cancelledProgramIds, timel
 
   function isDuplicate (airing) {
     const { episodeKey } = airing.program
-    if (episodeKey === null || !airing.skipsDuplicates) return false
-    return recordedEpisodeKeys.has(episodeKey) || findReplacement(airing) !== undefined
+    if (episodeKey === null || !airing.settings.skipsDuplicates) return false
+    return history.recordedEpisodeKeys.has(episodeKey) || findReplacement(airing) !== undefined
   }
 
   function reserveTuner (airing, interval) {
@@ -53,7 +50,8 @@ export function assignStatuses (decisions, { history, cancelledProgramIds, timel
 // user asked for while it was on air.
 function canReplace (plannedAiring, airing) {
   if (plannedAiring.hasStarted && airing.hasStarted) return true
-  return !plannedAiring.missesStart && !airing.wasRequestedOnAir
+  const wasRequestedOnAir = airing.settings.lastModifiedMs > airing.startMs
+  return !plannedAiring.missesStart && !wasRequestedOnAir
 }
 
 function listProgramIds (busyPeriods) {

@@ -21,7 +21,10 @@ export function createTunerTimeline (tunerCount) {
 
   function listOverlappingPeriods ({ startMs, stopMs }) {
     if (startMs >= stopMs) return []
-    return periods.slice(findPeriodIndex(startMs), findPeriodIndex(stopMs - 1) + 1)
+    const firstIndex = findPeriodIndex(startMs)
+    let lastIndex = firstIndex
+    while (periods[lastIndex].stopMs < stopMs) lastIndex++
+    return periods.slice(firstIndex, lastIndex + 1)
   }
 
   function splitPeriod (timeMs) {
