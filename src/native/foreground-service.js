@@ -1,6 +1,7 @@
 import notifee, { EventType } from '@notifee/react-native'
 import { hoursToMilliseconds } from 'date-fns'
 import pLimit from 'p-limit'
+import { NativeModules } from 'react-native'
 
 import { displayNotification } from './display-notification.js'
 import { subscribeToNotificationEvents } from './notification-events.js'
@@ -58,6 +59,8 @@ async function startService ({ title, body, onStopPress }) {
       actions: [{ title: 'Stop', pressAction: { id: STOP_ACTION_ID } }]
     }
   })
+  // The service alone lets the CPU suspend once the screen is off, which stops the timers.
+  NativeModules.WakeLock.acquireLock()
 }
 
 async function stopService () {
@@ -65,7 +68,7 @@ async function stopService () {
   clearTimeout(service.timeoutId)
   service.finishTask?.()
   service = null
-  await notifee.stopForegroundService()
+  await notifee.stopForegroundService().finally(() => NativeModules.WakeLock.releaseLock())
 }
 
 async function stopAndNotifyCaller () {

@@ -4,9 +4,13 @@ import {
 
 import { EventType } from '@notifee/react-native'
 import { hoursToMilliseconds } from 'date-fns'
+import { NativeModules } from 'react-native'
 
 import { foregroundService, registerForegroundService } from '#app/native/foreground-service.js'
 import { registerNotificationEvents } from '#app/native/notification-events.js'
+
+const wakeLock = { acquireLock: jest.fn(), releaseLock: jest.fn() }
+NativeModules.WakeLock = wakeLock
 
 const onStopPress = jest.fn()
 const onTaskEnd = jest.fn()
@@ -34,6 +38,29 @@ test('keeps the headless task pending, which keeps the timers running', async ()
   await jest.advanceTimersByTimeAsync(hoursToMilliseconds(5))
 
   expect(onTaskEnd).not.toHaveBeenCalled()
+})
+
+test('holds a wake lock while it runs', async () => {
+  await foregroundService.start(OPTIONS)
+
+  expect(wakeLock.acquireLock).toHaveBeenCalled()
+  expect(wakeLock.releaseLock).not.toHaveBeenCalled()
+})
+
+test('takes no wake lock when Android refuses the service', async () => {
+  notifeeModule.displayNotification.mockRejectedValueOnce(new Error('Start not allowed'))
+
+  await expect(foregroundService.start(OPTIONS)).rejects.toThrow('Start not allowed')
+
+  expect(wakeLock.acquireLock).not.toHaveBeenCalled()
+})
+
+test('stop releases the wake lock', async () => {
+  await foregroundService.start(OPTIONS)
+
+  await foregroundService.stop()
+
+  expect(wakeLock.releaseLock).toHaveBeenCalled()
 })
 
 test('stop ends the headless task and the native service', async () => {
