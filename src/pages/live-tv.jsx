@@ -6,10 +6,10 @@ import { RefreshControl } from '#app/components/common/refresh-control.jsx'
 import { SkeletonRows } from '#app/components/common/skeleton-rows.jsx'
 import { ChannelGroupPicker } from '#app/components/guide/channel-group-picker.jsx'
 import { NoChannels } from '#app/components/guide/no-channels.jsx'
+import { RefreshErrorBanner } from '#app/components/layout/refresh-error-banner.jsx'
 import { TabPage } from '#app/components/layout/tab-page.jsx'
 import { ChannelList } from '#app/components/live-tv/channel-list.jsx'
 import { LiveSession } from '#app/components/live-tv/live-session.jsx'
-import { ProgramsErrorBanner } from '#app/components/live-tv/programs-error-banner.jsx'
 import { useChannelGroup } from '#app/hooks/use-channel-group.js'
 import { useCurrentPrograms } from '#app/hooks/use-current-programs.js'
 import { useIsLandscape } from '#app/hooks/use-is-landscape.js'
@@ -38,7 +38,7 @@ export function LiveTvPage () {
     if (programsQuery.isLoading) return skeleton
     return (
       <>
-        <ProgramsErrorBanner programsQuery={programsQuery} />
+        {!channelsQuery.error && <RefreshErrorBanner query={programsQuery} />}
         <ChannelList
           key={groupId}
           channels={channels}

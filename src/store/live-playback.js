@@ -1,5 +1,6 @@
 import { removeCredentials } from '#app/api/kodi/remove-credentials.js'
 import { SERVER_KINDS } from '#app/api/recording-client.js'
+import { castToMediaCenter } from './kodi-cast.js'
 import { selectPlayingFile } from './kodi-now-playing.js'
 import { selectCurrentMediaCenter, selectIsKodiConnected } from './kodi.js'
 import { playerChanged, selectLiveSession, stopLiveSession } from './live-session.js'
@@ -28,37 +29,59 @@ export function selectCastTarget (state) {
   return selectMediaCenters(state).find(({ id }) => id === selectLiveSession(state).playerId)
 }
 
+/** Selects true while a media center plays a stream that this phone keeps alive. */
+export function selectIsKeepingCastAlive (state) {
+  return selectCastTarget(state) !== undefined && selectNeedsKeepAlive(state)
+}
+
+function selectNeedsKeepAlive (state) {
+  const server = selectActiveServer(state)
+  return server !== undefined && SERVER_KINDS[server.kind].capabilities.needsLiveStreamKeepAlive
+}
+
 /** Opens the stream in an external player. Rejects as `playOnPhone` does. */
-export function watchOnPhone ({ media, channelName }) {
-  return async (dispatch, getState, { deviceAdapters }) => {
-    const previousPlayerId = selectLiveSession(getState()).playerId
+export function watchOnPhone (media) {
+  return runWithKeepAlive(media, async (dispatch, getState) => {
+    const previousPlayerId = selectLiveSession(getState())?.playerId
     dispatch(playerChanged({ url: media.url, playerId: PHONE_PLAYER_ID }))
-    await dispatch(startBackgroundKeepAlive(channelName))
     try {
       await dispatch(playOnPhone(media))
     } catch (error) {
       dispatch(playerChanged({ url: media.url, playerId: previousPlayerId }))
-      if (!previousPlayerId) await deviceAdapters.foregroundService.stop()
+      throw error
+    }
+  })
+}
+
+/** Plays the stream on `mediaCenter`. Rejects as `castToMediaCenter` does. */
+export function watchOnMediaCenter (mediaCenter, media) {
+  return runWithKeepAlive(media, async (dispatch) => {
+    await dispatch(castToMediaCenter(mediaCenter, media))
+    dispatch(playerChanged({ url: media.url, playerId: mediaCenter.id }))
+  })
+}
+
+/**
+ * Starts the background keep-alive before the thunk `startPlayback`, because Android refuses a
+ * foreground service once the app is off screen. A failure that leaves no player stops it again.
+ */
+function runWithKeepAlive (media, startPlayback) {
+  return async (dispatch, getState, { deviceAdapters: { foregroundService } }) => {
+    await dispatch(startBackgroundKeepAlive(media.title))
+    try {
+      await dispatch(startPlayback)
+    } catch (error) {
+      const isSameStream = selectLiveSession(getState())?.url === media.url
+      if (isSameStream && !selectIsStreamPlaying(getState())) await foregroundService.stop()
       throw error
     }
   }
 }
 
-/** Records that `url` plays on the current media center, which a cast has just selected. */
-export function markCastStarted (url) {
-  return (dispatch, getState) => {
-    dispatch(playerChanged({ url, playerId: selectCurrentMediaCenter(getState()).id }))
-  }
-}
-
-/**
- * Keeps the stream's poll running in the background, if the server needs it as a keep-alive.
- * Android starts a foreground service only for an app that is on screen. Never rejects.
- */
-export function startBackgroundKeepAlive (channelName) {
+/** Keeps the stream's poll running in the background, if the server needs it. Never rejects. */
+function startBackgroundKeepAlive (channelName) {
   return async (dispatch, getState, { deviceAdapters: { foregroundService, notifications } }) => {
-    const { capabilities } = SERVER_KINDS[selectActiveServer(getState()).kind]
-    if (!capabilities.needsLiveStreamKeepAlive) return
+    if (!selectNeedsKeepAlive(getState())) return
 
     try {
       // Without the permission the service runs, but its Stop action is hidden.

@@ -5,6 +5,10 @@ import { RefreshControl } from 'react-native'
 import { paths } from '#app/navigation/paths.js'
 import { activateServer } from '#app/store/servers.js'
 import { buildChannel, buildLiveStream, buildProgram } from '#test/helpers/api-factories.js'
+import { setAppState } from '#test/helpers/app-state.js'
+import {
+  buildKodiStatus, buildMediaCenter, mockKodiClient
+} from '#test/helpers/mock-kodi-client.js'
 import { advanceTime, buildServerConfig, renderApp } from '#test/helpers/render-app.jsx'
 
 const LIVE_STREAM = buildLiveStream({ httpUrl: 'http://127.0.0.1/live.ts' })
@@ -113,4 +117,36 @@ test('says why a stream ended behind another tab', async () => {
   await advanceTime(10_000)
 
   expect(screen.getByText('North One: A recording needed the tuner.')).toBeOnTheScreen()
+})
+
+describe('a cast with the app in the background', () => {
+  const PLAYING_STATUS = buildKodiStatus({ player: { file: LIVE_STREAM.httpUrl } })
+
+  async function castAndLeaveApp ({ kind }) {
+    const kodi = mockKodiClient(PLAYING_STATUS)
+    kodi.castMedia.mockResolvedValue(PLAYING_STATUS)
+    const settings = { servers: [buildServerConfig({ kind })], mediaCenters: [buildMediaCenter()] }
+    const { client, user } = await renderLiveTv({ path: TUNING_LOCATION, settings })
+    await user.press(await screen.findByRole('button', { name: 'Send to media center' }))
+    await setAppState('background')
+    kodi.getStatus.mockClear()
+    return { client, kodi }
+  }
+
+  test('frees the tuner of a keep-alive server when Kodi stops', async () => {
+    const { client, kodi } = await castAndLeaveApp({ kind: 'argus' })
+
+    kodi.getStatus.mockResolvedValue({ ...PLAYING_STATUS, player: null })
+    await advanceTime(60_000)
+
+    expect(client.releaseLiveStream).toHaveBeenCalledTimes(1)
+  })
+
+  test('does not poll Kodi when the server frees its own tuners', async () => {
+    const { kodi } = await castAndLeaveApp({ kind: 'aircheck' })
+
+    await advanceTime(60_000)
+
+    expect(kodi.getStatus).not.toHaveBeenCalled()
+  })
 })

@@ -74,7 +74,7 @@ test('list states', async ({ page, app, server, saveScreenshot }) => {
   await page.getByText('Meridian').waitFor()
   server.faults.internalError = true
   await app.restart()
-  await page.getByText('Programs not updated').waitFor()
+  await page.getByText('Could not refresh').waitFor()
   await saveScreenshot('live-tv-programs-error')
 
   Object.assign(server.faults, { internalError: false, droppedConnection: true })

@@ -6,9 +6,7 @@ import { ConfirmDialog } from '#app/components/common/confirm-dialog.jsx'
 import { CastButton } from '#app/components/media-centers/cast-button.jsx'
 import { useAsyncAction } from '#app/hooks/use-async-action.js'
 import { describePlayerError } from '#app/playback/player-errors.js'
-import {
-  markCastStarted, startBackgroundKeepAlive, watchOnPhone
-} from '#app/store/live-playback.js'
+import { watchOnMediaCenter, watchOnPhone } from '#app/store/live-playback.js'
 import { spacing } from '#app/styles/metrics.js'
 
 /** Hands `url` to the phone's player or to a media center. Disabled until there is a `url`. */
@@ -16,13 +14,7 @@ export function WatchButtons ({ url, channelName }) {
   const dispatch = useDispatch()
   // A player keeps its title while the programs change, so the title names only the channel.
   const media = { url, title: channelName, subtitle: 'Live TV' }
-  const phonePlayback = useAsyncAction(() => dispatch(watchOnPhone({ media, channelName })))
-
-  function prepareCast () {
-    // The user may lock the phone before Kodi confirms the cast.
-    dispatch(startBackgroundKeepAlive(channelName))
-    return media
-  }
+  const phonePlayback = useAsyncAction(() => dispatch(watchOnPhone(media)))
 
   return (
     <View style={styles.buttons}>
@@ -37,8 +29,8 @@ export function WatchButtons ({ url, channelName }) {
       <CastButton
         label='Send to media center'
         disabled={!url}
-        resolveMedia={prepareCast}
-        onStarted={() => dispatch(markCastStarted(url))}
+        resolveMedia={() => media}
+        castMedia={watchOnMediaCenter}
       />
       {phonePlayback.error && (
         <ConfirmDialog

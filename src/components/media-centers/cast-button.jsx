@@ -13,10 +13,13 @@ import { CastErrorDialog } from './cast-error-dialog.jsx'
 import { CastTargetPicker } from './cast-target-picker.jsx'
 
 /**
- * Plays what `resolveMedia()` returns on a media center, calls `onStarted` and opens the remote.
+ * Plays what `resolveMedia()` returns on a media center and opens the remote.
  * `resolveMedia` returns the media of `castToMediaCenter`, or null to cancel.
+ * `castMedia` replaces `castToMediaCenter` with a thunk creator of the same signature.
  */
-export function CastButton ({ label, resolveMedia, onStarted, ...buttonProps }) {
+export function CastButton ({
+  label, resolveMedia, castMedia = castToMediaCenter, ...buttonProps
+}) {
   const dispatch = useDispatch()
   const navigate = useNavigate()
   const mediaCenters = useSelector(selectMediaCenters)
@@ -27,8 +30,7 @@ export function CastButton ({ label, resolveMedia, onStarted, ...buttonProps }) 
   const casting = useAsyncAction(async (mediaCenter, media) => {
     setTarget(mediaCenter)
     try {
-      await dispatch(castToMediaCenter(mediaCenter, media))
-      onStarted?.()
+      await dispatch(castMedia(mediaCenter, media))
       if (isOnScreenRef.current) navigate(paths.remote)
     } catch (error) {
       if (isOnScreenRef.current) throw error

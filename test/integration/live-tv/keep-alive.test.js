@@ -1,12 +1,9 @@
-import { connectMediaCenter, pollFailed, storeKodiStatus } from '#app/store/kodi.js'
-import { markCastStarted, watchOnPhone } from '#app/store/live-playback.js'
+import { watchOnPhone } from '#app/store/live-playback.js'
 import { tuneChannel } from '#app/store/live-session.js'
 import { buildLiveStream } from '#test/helpers/api-factories.js'
-import { buildKodiStatus } from '#test/helpers/mock-kodi-client.js'
 import { createLiveStore, respondAfter, STREAM_URL } from './live-store.js'
 
-const openPlayer = () =>
-  watchOnPhone({ media: { url: STREAM_URL, title: 'Terra' }, channelName: 'Terra' })
+const openPlayer = () => watchOnPhone({ url: STREAM_URL, title: 'Terra' })
 
 async function tuneOnServer (kind) {
   const liveStore = await createLiveStore({ kind })
@@ -94,41 +91,4 @@ test('the keep-alive and its service end with the stream', async () => {
 
   expect(client.getLiveStream).toHaveBeenCalledTimes(1)
   expect(foregroundService.calls.map(({ method }) => method)).toEqual(['start', 'stop'])
-})
-
-describe('after a cast', () => {
-  const reportIdleKodi = () => storeKodiStatus({ ...buildKodiStatus(), player: null })
-
-  async function startCast () {
-    const liveStore = await tuneOnServer('argus')
-    await liveStore.dispatch(storeKodiStatus(buildKodiStatus({ player: { file: STREAM_URL } })))
-    await liveStore.dispatch(markCastStarted(STREAM_URL))
-    return liveStore
-  }
-
-  test('the stream is released 45 s after Kodi has stopped playing it', async () => {
-    const { client, dispatch } = await startCast()
-
-    await dispatch(reportIdleKodi())
-    await jest.advanceTimersByTimeAsync(45_000)
-
-    expect(client.releaseLiveStream).toHaveBeenCalledTimes(1)
-  })
-
-  test.each([
-    { condition: 'Kodi plays it', actions: [] },
-    { condition: 'Kodi is unreachable', actions: [pollFailed({ error: { code: 'unreachable' } })] },
-    { condition: 'it has moved to the phone', actions: [reportIdleKodi(), openPlayer()] },
-    {
-      condition: 'the remote controls another, idle Kodi',
-      actions: [connectMediaCenter('bedroom'), reportIdleKodi()]
-    }
-  ])('the stream is kept while $condition', async ({ actions }) => {
-    const { dispatch, getSession } = await startCast()
-
-    for (const action of actions) await dispatch(action)
-    await jest.advanceTimersByTimeAsync(120_000)
-
-    expect(getSession().phase).toBe('live')
-  })
 })
