@@ -7,13 +7,11 @@ export function createNotifications () {
     isPermissionGranted: true,
     /** The answer to the permission prompt while `isPermissionGranted` is false. */
     grantsOnRequest: false,
-    permissionRequestCount: 0,
     settingsOpenCount: 0,
 
     hasPermission: async () => notifications.isPermissionGranted,
 
     async requestPermission () {
-      notifications.permissionRequestCount += 1
       notifications.isPermissionGranted ||= notifications.grantsOnRequest
       return notifications.isPermissionGranted
     },
@@ -31,8 +29,8 @@ export function createNotifications () {
       return () => { pressListeners.delete(listener) }
     },
 
-    pressNotification ({ path }) {
-      for (const listener of pressListeners) listener(path)
+    pressNotification ({ path, serverId }) {
+      for (const listener of pressListeners) listener({ path, serverId })
     }
   }
   return notifications

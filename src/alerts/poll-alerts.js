@@ -42,7 +42,8 @@ async function pollActiveServer ({ keyValueStorage, secureStorage, notifications
 
     const { alerts, nextState } = compareSnapshot(state, snapshot)
     for (const { preference, ...notification } of alerts) {
-      if (latestSettings.preferences[preference]) await notifications.showNotification(notification)
+      if (!latestSettings.preferences[preference]) continue
+      await notifications.showNotification({ ...notification, serverId: server.id })
     }
     return nextState
   })

@@ -1,11 +1,11 @@
 import { minutesToMilliseconds } from 'date-fns'
 import { useEffect } from 'react'
 import { useDispatch, useSelector } from 'react-redux'
-import { useNavigate } from 'react-router-native'
 
 import { pollAlerts } from '#app/alerts/poll-alerts.js'
 import { refreshNotificationPermission, selectPollTarget } from '#app/store/alerts.js'
 import { selectPreferences } from '#app/store/preferences.js'
+import { useAlertPresses } from './use-alert-presses.js'
 import { useDeviceAdapters } from './use-device-adapters.js'
 import { useIsAppActive } from './use-is-app-active.js'
 
@@ -13,11 +13,10 @@ import { useIsAppActive } from './use-is-app-active.js'
 export function useAlerts () {
   const deviceAdapters = useDeviceAdapters()
   const dispatch = useDispatch()
-  const navigate = useNavigate()
   const isAppActive = useIsAppActive()
   const pollTarget = useSelector(selectPollTarget)
   const { pollMinutes } = useSelector(selectPreferences)
-  const { backgroundPolling, notifications } = deviceAdapters
+  const { backgroundPolling } = deviceAdapters
 
   // The user can change the permission in the system settings at any time.
   useEffect(() => {
@@ -41,5 +40,5 @@ export function useAlerts () {
     }
   }, [backgroundPolling, pollMinutes, pollTarget])
 
-  useEffect(() => notifications.subscribeToPresses(navigate), [navigate, notifications])
+  useAlertPresses()
 }

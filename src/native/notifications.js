@@ -13,36 +13,37 @@ export const notifications = {
     return isAuthorized(await notifee.getNotificationSettings())
   },
 
+  /** Skips a request that is not needed, because a request can pause the activity. */
   async requestPermission () {
-    return isAuthorized(await notifee.requestPermission())
+    return await notifications.hasPermission() || isAuthorized(await notifee.requestPermission())
   },
 
   openSettings () {
     return notifee.openNotificationSettings()
   },
 
-  /** Shows a notification that opens `path`. It replaces the one with the same `id`. */
-  showNotification ({ id, channelId, title, body, path }) {
+  /** Shows a notification in place of the one with the same `id`. */
+  showNotification ({ id, channelId, title, body, path, serverId }) {
     return displayNotification({
       id,
       channelId,
       title,
       body,
-      data: { path, displayId: createUuid() },
+      data: { path, serverId, displayId: createUuid() },
       android: { showTimestamp: true }
     })
   },
 
   /**
-   * Calls `listener` with the path of each pressed notification, including the one that launched
-   * the app. Returns the unsubscribe function.
+   * Calls `listener` with the `{ path, serverId }` of each pressed notification, including the
+   * one that launched the app. Returns the unsubscribe function.
    */
   subscribeToPresses (listener) {
     function handlePress (notification) {
-      const { path, displayId } = notification?.data ?? {}
+      const { path, serverId, displayId } = notification?.data ?? {}
       if (!path || handledDisplayIds.has(displayId)) return
       handledDisplayIds.add(displayId)
-      listener(path)
+      listener({ path, serverId })
     }
 
     notifee.getInitialNotification()

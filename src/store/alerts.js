@@ -42,9 +42,7 @@ export function setAlertEnabled ({ preference, isEnabled }) {
   return async (dispatch, getState, { deviceAdapters: { notifications } }) => {
     const changes = { [preference]: isEnabled }
     if (isEnabled) {
-      const isGranted = await notifications.hasPermission() ||
-        await notifications.requestPermission()
-      dispatch(alertsSlice.actions.permissionRead(isGranted))
+      dispatch(alertsSlice.actions.permissionRead(await notifications.requestPermission()))
       changes.hasRequestedNotifications = true
     }
     await dispatch(updatePreferences(changes))

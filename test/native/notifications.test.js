@@ -11,7 +11,8 @@ import { registerNotificationEvents } from '#app/native/notification-events.js'
 import { notifications } from '#app/native/notifications.js'
 import { buildRecording, buildSchedule } from '#test/helpers/api-factories.js'
 
-const ALERT = createEndAlert(buildRecording({ id: '7' }))
+const ALERT = { ...createEndAlert(buildRecording({ id: '7' })), serverId: 'home' }
+const EXPECTED_PRESS = { path: '/recordings/7', serverId: 'home' }
 const pressListener = jest.fn()
 let unsubscribe
 
@@ -31,16 +32,28 @@ async function subscribeToPresses () {
 describe('permission', () => {
   const STATUSES = [[AuthorizationStatus.AUTHORIZED, true], [AuthorizationStatus.DENIED, false]]
 
-  test.each(STATUSES)('reads status %i as %s', async (authorizationStatus, expected) => {
+  function mockPermissionStatus (authorizationStatus) {
     notifeeModule.getNotificationSettings.mockResolvedValueOnce({ authorizationStatus })
+  }
+
+  test.each(STATUSES)('reads status %i as %s', async (authorizationStatus, expected) => {
+    mockPermissionStatus(authorizationStatus)
 
     expect(await notifications.hasPermission()).toBe(expected)
   })
 
   test.each(STATUSES)('reports the answer %i as %s', async (authorizationStatus, expected) => {
+    mockPermissionStatus(AuthorizationStatus.DENIED)
     notifeeModule.requestPermission.mockResolvedValueOnce({ authorizationStatus })
 
     expect(await notifications.requestPermission()).toBe(expected)
+  })
+
+  test('does not request a permission that is granted', async () => {
+    mockPermissionStatus(AuthorizationStatus.AUTHORIZED)
+
+    expect(await notifications.requestPermission()).toBe(true)
+    expect(notifeeModule.requestPermission).not.toHaveBeenCalled()
   })
 
   test('opens the settings of the app and not of one channel', async () => {
@@ -92,7 +105,7 @@ describe('subscribeToPresses', () => {
 
     await emitEvent({ type: EventType.PRESS, detail: { notification } })
 
-    expect(pressListener.mock.calls).toEqual([['/recordings/7']])
+    expect(pressListener.mock.calls).toEqual([[EXPECTED_PRESS]])
   })
 
   test('delivers the press that launched the app', async () => {
@@ -102,7 +115,7 @@ describe('subscribeToPresses', () => {
 
     await subscribeToPresses()
 
-    expect(pressListener.mock.calls).toEqual([['/recordings/7']])
+    expect(pressListener.mock.calls).toEqual([[EXPECTED_PRESS]])
   })
 
   test('delivers a press once when it is both the initial notification and an event', async () => {

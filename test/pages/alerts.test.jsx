@@ -1,24 +1,12 @@
 import { act, screen } from '@testing-library/react-native'
 import { minutesToMilliseconds } from 'date-fns'
-import { AppState } from 'react-native'
 
 import { paths } from '#app/navigation/paths.js'
 import { createStandInAdapters } from '#dev/stand-ins/stand-in-adapters.js'
-import { advanceTime, renderApp } from '#test/helpers/render-app.jsx'
+import { setAppState } from '#test/helpers/app-state.js'
+import { advanceTime, buildServerConfig, renderApp } from '#test/helpers/render-app.jsx'
 
 const ENABLED_PREFERENCES = { alertStart: true, hasRequestedNotifications: true, pollMinutes: 5 }
-
-beforeEach(() => {
-  AppState.currentState = 'active'
-  AppState.addEventListener.mockClear()
-})
-
-function setAppState (appState) {
-  return act(async () => {
-    AppState.currentState = appState
-    for (const [, listener] of AppState.addEventListener.mock.calls) listener(appState)
-  })
-}
 
 async function renderSettings ({ preferences, ...permission } = {}) {
   const deviceAdapters = createStandInAdapters()
@@ -102,12 +90,33 @@ test('polls at the chosen interval', async () => {
   expect(getPollCount() - initialPollCount).toBe(3)
 })
 
-test('a press on an alert opens its page', async () => {
-  const { notifications, getPathname } = await renderSettings()
+describe('a press on an alert', () => {
+  const servers = [
+    buildServerConfig({ id: 'home' }),
+    buildServerConfig({ id: 'attic', name: 'Attic', isActive: false })
+  ]
 
-  await act(async () => notifications.pressNotification({ path: paths.recordings }))
+  async function pressAlert (alert) {
+    const app = await renderApp({ path: paths.recordings, settings: { servers } })
+    await act(async () => app.deviceAdapters.notifications.pressNotification(alert))
+    return app
+  }
 
-  expect(getPathname()).toBe(paths.recordings)
+  test('opens its page', async () => {
+    const { getPathname } = await pressAlert({ path: paths.schedule('7'), serverId: 'home' })
+
+    expect(getPathname()).toBe(paths.schedule('7'))
+  })
+
+  test.each([
+    { state: 'inactive', serverId: 'attic', expected: /That alert is from Attic/ },
+    { state: 'deleted', serverId: 'cellar', expected: /no longer saved/ }
+  ])('shows a message instead when its server is $state', async ({ serverId, expected }) => {
+    const { getPathname } = await pressAlert({ path: paths.schedule('7'), serverId })
+
+    expect(screen.getByText(expected)).toBeOnTheScreen()
+    expect(getPathname()).toBe(paths.recordings)
+  })
 })
 
 test('a toggle that cannot be saved stays off and says so', async () => {
