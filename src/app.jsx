@@ -6,6 +6,10 @@ import { StartupFailure } from '#app/components/layout/startup-failure.jsx'
 import { createStore } from '#app/store/create-store.js'
 import { createRouter } from './routes.jsx'
 
+// Android can destroy and recreate the activity, and so remount App, while JavaScript keeps
+// running. A second store would leave the live stream of the first with no screen to stop it.
+const storesByAdapters = new WeakMap()
+
 /**
  * @param {object} props
  * @param {object} props.deviceAdapters The storage, video player and other services of the device.
@@ -17,7 +21,9 @@ export function App ({ deviceAdapters, initialPath }) {
 
   const loadStore = useCallback(async () => {
     try {
-      setStartup({ store: await createStore(deviceAdapters) })
+      const store = storesByAdapters.get(deviceAdapters) ?? await createStore(deviceAdapters)
+      storesByAdapters.set(deviceAdapters, store)
+      setStartup({ store })
     } catch (error) {
       setStartup({ error })
     }
