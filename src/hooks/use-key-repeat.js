@@ -6,9 +6,10 @@ const REPEAT_INTERVAL_MS = 120
 /**
  * Returns the props of a pressable that calls `sendKey` on a tap, and repeatedly while it is held.
  * A repeat waits for the previous call, so no keys are left queued after the release.
- * @param {() => Promise<boolean>} sendKey Resolves with false to end the repetition.
+ * @param {(options: { isRepeat: boolean }) => Promise<boolean>} sendKey Resolves with false to end
+ *   the repetition.
  */
-export function useKeyRepeat (sendKey, { canRepeat = true } = {}) {
+export function useKeyRepeat (sendKey) {
   const isHeldRef = useRef(false)
 
   function releaseKey () {
@@ -17,7 +18,9 @@ export function useKeyRepeat (sendKey, { canRepeat = true } = {}) {
 
   async function holdKey () {
     isHeldRef.current = true
-    while (isHeldRef.current && await sendKey()) {
+    let isRepeat = false
+    while (isHeldRef.current && await sendKey({ isRepeat })) {
+      isRepeat = true
       await new Promise((resolve) => setTimeout(resolve, REPEAT_INTERVAL_MS))
     }
   }
@@ -26,8 +29,8 @@ export function useKeyRepeat (sendKey, { canRepeat = true } = {}) {
 
   return {
     delayLongPress: REPEAT_DELAY_MS,
-    onPress: sendKey,
-    onLongPress: canRepeat ? holdKey : undefined,
+    onPress: () => sendKey({ isRepeat: false }),
+    onLongPress: holdKey,
     onPressOut: releaseKey
   }
 }

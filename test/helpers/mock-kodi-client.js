@@ -1,8 +1,8 @@
 import * as kodiClientModule from '#app/api/kodi/client.js'
 
 const COMMAND_NAMES = [
-  'castMedia', 'changeVolume', 'enterFullscreen', 'listTracks', 'pressKey', 'seekBy', 'seekTo',
-  'sendText', 'setAudioTrack', 'setMuted', 'setPaused', 'setSubtitleTrack', 'stopPlayback'
+  'castMedia', 'changeVolume', 'enterFullscreen', 'listTracks', 'pressKey', 'repeatKey', 'seekBy',
+  'seekTo', 'sendText', 'setAudioTrack', 'setMuted', 'setPaused', 'setSubtitleTrack', 'stopPlayback'
 ]
 
 export function buildMediaCenter (overrides) {

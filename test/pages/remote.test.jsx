@@ -22,6 +22,12 @@ async function renderRemote (statusOverrides) {
   return { kodi, ...(await renderApp({ path: paths.remote, settings })) }
 }
 
+async function sendText (user, text) {
+  await user.press(getButton('Type on the TV'))
+  await user.paste(screen.getByLabelText('Text to send'), text)
+  await user.press(getButton('Send'))
+}
+
 test.each([
   ['Up', 'pressKey', ['up']],
   ['Down', 'pressKey', ['down']],
@@ -56,15 +62,8 @@ test('a held arrow repeats until it is released', async () => {
   fireEvent(getButton('Down'), 'pressOut')
   await advanceTime(500)
 
-  expect(kodi.pressKey).toHaveBeenCalledTimes(5)
-})
-
-test('a held arrow skips only once during fullscreen video', async () => {
-  const { kodi, user } = await renderRemote({ windowId: WINDOW_IDS.fullscreenVideo })
-
-  await user.longPress(getButton('Up'), { duration: 1500 })
-
   expect(kodi.pressKey).toHaveBeenCalledTimes(1)
+  expect(kodi.repeatKey).toHaveBeenCalledTimes(4)
 })
 
 test('the increment action of the seek bar moves forward a minute', async () => {
@@ -102,20 +101,28 @@ test.each([
 test('sends typed text', async () => {
   const { kodi, user } = await renderRemote()
 
-  await user.press(getButton('Type on the TV'))
-  await user.paste(screen.getByLabelText('Text to send'), 'Nëws')
-  await user.press(getButton('Send'))
+  await sendText(user, 'Nëws')
 
   expect(kodi.sendText).toHaveBeenCalledWith('Nëws')
+})
+
+test.each([
+  ['keyboard', ''],
+  ['fullscreenVideo', 'News']
+])('after sending to the %s window the text field holds %j', async (windowName, expectedText) => {
+  const { user } = await renderRemote({ windowId: WINDOW_IDS[windowName] })
+  await sendText(user, 'News')
+
+  await user.press(getButton('Type on the TV'))
+
+  expect(screen.getByLabelText('Text to send')).toHaveDisplayValue(expectedText)
 })
 
 test('keeps typed text that could not be sent', async () => {
   const { kodi, user } = await renderRemote()
   kodi.sendText.mockRejectedValue(new Error('Media center not reachable'))
 
-  await user.press(getButton('Type on the TV'))
-  await user.paste(screen.getByLabelText('Text to send'), 'News')
-  await user.press(getButton('Send'))
+  await sendText(user, 'News')
 
   expect(await screen.findByText('Media center not reachable')).toBeOnTheScreen()
   expect(screen.getByLabelText('Text to send')).toHaveDisplayValue('News')

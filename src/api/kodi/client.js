@@ -1,6 +1,6 @@
 import { castMedia } from './cast.js'
 import { createCommandQueue } from './command-queue.js'
-import { pressKey, sendText } from './input.js'
+import { pressKey, repeatKey, sendText } from './input.js'
 import { enterFullscreen, setPaused, stopPlayback } from './playback.js'
 import { seekBy, seekTo } from './seek.js'
 import { createStatusReader } from './status.js'
@@ -40,6 +40,7 @@ export function createKodiClient ({ host, port, username, password }) {
     enterFullscreen: () => enqueueCommand(() => enterFullscreen(session)),
 
     pressKey: (keyName) => enqueueInput(() => pressKey(session, keyName)),
+    repeatKey: (keyName) => enqueueInput(() => repeatKey(session, keyName)),
     sendText: (text) => enqueueInput(() => sendText(session, text)),
 
     listTracks: (playerId) => enqueueCommand(() => listTracks(session, playerId)),

@@ -33,6 +33,17 @@ export async function pressKey ({ connection }, keyName) {
 }
 
 /**
+ * Repeats a held key, except during fullscreen video: there an arrow skips up to 10 minutes, so
+ * repeating it would end the video.
+ * @param {KodiSession} session
+ * @param {keyof KEYS} keyName
+ */
+export async function repeatKey ({ connection }, keyName) {
+  if (await isFullscreenVideoFocused(connection)) return
+  await callMethod(connection, { method: KEYS[keyName].method })
+}
+
+/**
  * Replaces the text of Kodi's open keyboard and submits it.
  * @param {KodiSession} session
  * @param {string} text

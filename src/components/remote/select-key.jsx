@@ -16,6 +16,7 @@ export function SelectKey ({ style }) {
     <Touchable
       aria-label='OK'
       disabled={!isConnected}
+      rippleColor={colors.tertiaryText}
       onPress={() => sendCommand((client) => client.pressKey('select'))}
       style={[style, { backgroundColor: colors.selected }]}
     >

@@ -13,7 +13,8 @@ export function TextEntryDialog ({ visible, isKeyboardOpen, onDismiss }) {
 
   const sending = useAsyncAction(async () => {
     await dispatch(callKodi((client) => client.sendText(text)))
-    setText('')
+    // Kodi also answers "OK" when no field has received the text.
+    if (isKeyboardOpen) setText('')
     onDismiss()
   })
 

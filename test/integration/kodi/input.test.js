@@ -42,6 +42,24 @@ test('the key after select navigates the menu that select has opened', async () 
   expect(kodi.listCalls('Input.Right')).toHaveLength(1)
 })
 
+test('a held arrow repeats in a menu', async () => {
+  const { kodi, client } = await startFakeKodi()
+
+  await client.repeatKey('down')
+
+  expect(kodi.listCalls('Input.Down')).toHaveLength(1)
+})
+
+test('a held arrow does not skip through a video that started after the last poll', async () => {
+  const { kodi, client } = await startFakeKodi()
+  await client.getStatus()
+  kodi.startPlayback({ file: 'smb://nas/tv/a.ts' })
+
+  await client.repeatKey('up')
+
+  expect(kodi.listCalls('Input.ExecuteAction')).toEqual([])
+})
+
 test('drops the keys that wait behind a lost connection', async () => {
   const { kodi, client } = await startFakeKodi()
   kodi.switches.isConnectionDropped = true
