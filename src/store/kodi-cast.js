@@ -21,7 +21,8 @@ export function castToMediaCenter (mediaCenter, { url, title, subtitle, position
     // Ending the connection saves the position of the previous cast, which needs its `lastCast`.
     dispatch(connectMediaCenter(mediaCenter.id))
     const { file, canSeek } = status.player
-    const lastCast = { file, title, subtitle, serverId, recordingId: recording?.id }
+    const wasGrowing = recording?.status === 'recording'
+    const lastCast = { file, title, subtitle, serverId, recordingId: recording?.id, wasGrowing }
     await dispatch(saveMediaCenterDetails(mediaCenter.id, { lastCast }))
     dispatch(storeKodiStatus(status))
 

@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit'
 
-import { selectPlayingRecording } from './kodi-now-playing.js'
+import { selectPlayingCast, selectPlayingRecording } from './kodi-now-playing.js'
 import { pollingStopped } from './kodi-polling.js'
 import { selectKodiPlayer } from './kodi.js'
 import { saveRecordingProgress } from './playback.js'
@@ -11,8 +11,8 @@ const FINAL_SAVE_DISTANCE_SEC = 1
 const COMPLETION_MARGIN_SEC = 3
 
 const selectPlayback = createSelector(
-  [selectPlayingRecording, selectKodiPlayer],
-  (recording, player) => recording && { recording, player }
+  [selectPlayingRecording, selectKodiPlayer, selectPlayingCast],
+  (recording, player, cast) => recording && { recording, player, cast }
 )
 
 /**
@@ -22,9 +22,9 @@ const selectPlayback = createSelector(
 export function listenForKodiProgress (startListening) {
   let lastReport = null
 
-  function reportProgress ({ recording, player }, minimumDistanceSec) {
+  function reportProgress ({ recording, player, cast }, minimumDistanceSec) {
     return async (dispatch) => {
-      const { positionSec, durationSec } = player
+      const { positionSec } = player
       const isFirstReport = lastReport?.recordingId !== recording.id
       const distanceSec = isFirstReport ? Infinity : Math.abs(positionSec - lastReport.positionSec)
       if (distanceSec < minimumDistanceSec) return
@@ -33,6 +33,8 @@ export function listenForKodiProgress (startListening) {
       // The TV may have stayed paused while the recording was watched further on the phone.
       if (isFirstReport && !isAheadOfSavedProgress(recording, positionSec)) return
 
+      // Kodi ends a growing file at its length at open, which is not the end of the recording.
+      const durationSec = cast?.wasGrowing ? 0 : player.durationSec
       const isCompleted = durationSec > 0 && durationSec - positionSec <= COMPLETION_MARGIN_SEC
       await dispatch(saveRecordingProgress({ recording, positionSec, durationSec, isCompleted }))
     }

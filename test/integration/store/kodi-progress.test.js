@@ -34,8 +34,8 @@ beforeEach(async () => {
   await store.dispatch(saveMediaCenter({ name: 'Living room', ...fakeKodi.connection }))
 })
 
-async function pollAt (positionSec, { isPaused = false, file = RECORDING_URL } = {}) {
-  kodi.startPlayback({ file, positionSec, durationSec: 3600, isPaused })
+async function pollAt (positionSec, overrides) {
+  kodi.startPlayback({ file: RECORDING_URL, positionSec, durationSec: 3600, ...overrides })
   const clock = jest.spyOn(Date, 'now').mockReturnValue(kodi.state.playback.positionSetAtMs)
   await store.dispatch(sendKodiCommand((client) => client.getStatus()))
   clock.mockRestore()
@@ -101,6 +101,15 @@ test('marks a recording that plays to its end as watched', async () => {
   await stopPlayback()
 
   expect(await listSavedChanges()).toEqual([{ isWatched: true, lastPositionSec: 0 }])
+})
+
+test('the end of a file that was cast while growing is not the end of its recording', async () => {
+  await runQuery(store, getRecording, { recordingId: recording.id })
+  await castMedia({ url: RECORDING_URL, recording: { ...recording, status: 'recording' } })
+
+  await pollAt(1799, { durationSec: 1800 })
+
+  expect(await listSavedChanges()).toEqual([{ lastPositionSec: 1799 }])
 })
 
 test('a TV left paused does not overwrite a later saved position', async () => {
