@@ -36,5 +36,7 @@ CREATE TABLE cancelled_programs (
   title text NOT NULL,
   episode_key text,
   start_at timestamptz NOT NULL,
-  stop_at timestamptz NOT NULL
+  stop_at timestamptz NOT NULL,
+  -- The title's other airings on the channel at the time. The cancelled one cannot become those.
+  sibling_program_ids text[] NOT NULL
 );

@@ -17,7 +17,7 @@ export async function getSchedule ({ database }, scheduleId) {
 export async function createSchedule ({ database, planStore }, input) {
   const parsedSchedule = await parseSchedule(database, { input, storedSchedule: null })
   const schedule = await insertSchedule(database, parsedSchedule)
-  if (schedule.type === 'once') await deleteIncompleteHistory(database, schedule.programId)
+  if (schedule.type === 'once') await deleteExclusions(database, schedule.programId)
   await planStore.replan({ isGuideUnchanged: true })
   return schedule
 }
@@ -70,9 +70,14 @@ export async function cancelProgram ({ database, planStore }, programId) {
 }
 
 export async function restoreProgram ({ database, planStore }, programId) {
+  await deleteExclusions(database, programId)
+  await planStore.replan({ isGuideUnchanged: true })
+}
+
+/** Deletes the rows that would keep an airing from recording although the user asks for it. */
+async function deleteExclusions (database, programId) {
   await deleteCancellation(database, programId)
   await deleteIncompleteHistory(database, programId)
-  await planStore.replan({ isGuideUnchanged: true })
 }
 
 function createNotFoundError () {

@@ -57,16 +57,18 @@ export async function findProgram (database, programId) {
 /**
  * Finds the airing of the same title, channel and episode that starts nearest to `start`, within
  * 3 hours. Of two equally near airings it takes the later, because programs are usually delayed.
+ * Where the guide identifies no episode, any airing qualifies except those in `siblingIds`.
  */
-export async function findNearestAiring (database, { channelId, title, episodeKey, start }) {
+export async function findNearestAiring (database, storedProgram) {
+  const { channelId, title, episodeKey, start, siblingIds = [] } = storedProgram
   const { rows } = await database.query(
     `SELECT ${PROGRAM_COLUMNS} FROM programs
-     WHERE channel_id = $1 AND normalized_title = $2 AND (episode_key = $3) IS NOT FALSE
+     WHERE channel_id = $1 AND normalized_title = $2 AND coalesce(episode_key = $3, id <> ALL ($5))
        AND start_at BETWEEN $4::timestamptz - interval '3 hours' AND $4 + interval '3 hours'
        AND stop_at > now()
      ORDER BY abs(extract(epoch FROM start_at - $4)), start_at DESC
      LIMIT 1`,
-    [channelId, normalizeTitle(title), episodeKey, start]
+    [channelId, normalizeTitle(title), episodeKey, start, siblingIds]
   )
   return rows[0] ?? null
 }

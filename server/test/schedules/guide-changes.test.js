@@ -28,6 +28,12 @@ async function replaceGuide (programOverrides) {
   return programs
 }
 
+function buildConsecutiveEpisodes (firstStart) {
+  return ['s1e1', 's1e2', 's1e3'].map((episodeKey, index) => (
+    { episodeKey, start: addHours(firstStart, index) }
+  ))
+}
+
 async function listUpcomingStatuses () {
   const { body } = await server.api.get('/upcoming-recordings').expect(200)
   return body.map(({ programId, status }) => [programId, status])
@@ -56,6 +62,46 @@ test('a cancellation follows a moved program', async () => {
   const [movedProgram] = await replaceGuide([{ start: addMinutes(start, 15) }])
 
   assert.deepEqual(await listUpcomingStatuses(), [[movedProgram.id, 'cancelled']])
+})
+
+test('the cancellation of a dropped bulletin does not pass to the next bulletin', async () => {
+  await insertTestSchedule(server.database)
+  const [bulletin] = await replaceGuide([{ start }, { start: addHours(start, 2) }])
+  await server.api.put(`/cancelled-programs/${bulletin.id}`).expect(204)
+
+  const [nextBulletin] = await replaceGuide([{ start: addHours(start, 2) }])
+
+  assert.deepEqual(await listUpcomingStatuses(), [[nextBulletin.id, 'scheduled']])
+})
+
+test('cancellations stay with their episodes when a series shifts by one slot', async () => {
+  await insertTestSchedule(server.database)
+  const [, ...cancelledPrograms] = await replaceGuide(buildConsecutiveEpisodes(start))
+  for (const { id } of cancelledPrograms) await server.api.put(`/cancelled-programs/${id}`)
+
+  const [first, second, third] = await replaceGuide(buildConsecutiveEpisodes(addHours(start, 1)))
+
+  assert.deepEqual(await listUpcomingStatuses(), [
+    [first.id, 'scheduled'], [second.id, 'cancelled'], [third.id, 'cancelled']
+  ])
+})
+
+test('a once schedule follows its episode when another episode takes its slot', async () => {
+  const [, second] = await replaceGuide(buildConsecutiveEpisodes(start))
+  await insertOnceSchedule(server.database, second)
+
+  const [, movedSecond] = await replaceGuide(buildConsecutiveEpisodes(addHours(start, 1)))
+
+  assert.deepEqual(await listUpcomingStatuses(), [[movedSecond.id, 'scheduled']])
+})
+
+test('a new once schedule overrides an earlier cancellation of its program', async () => {
+  const [program] = await replaceGuide([{ start }])
+  await server.api.put(`/cancelled-programs/${program.id}`).expect(204)
+
+  await server.api.post('/schedules').send({ name: 'Once', type: 'once', programId: program.id })
+
+  assert.deepEqual(await listUpcomingStatuses(), [[program.id, 'scheduled']])
 })
 
 test('a moved program can be restored by its new id', async () => {
