@@ -5,6 +5,7 @@ import { followMovedPrograms } from './follow-moved-programs.js'
 import { EMPTY_PLAN_INPUTS, loadMatches, loadPlanInputs } from './plan-inputs.js'
 import { planRecordings, willRecord } from './planner/plan-recordings.js'
 import { deleteFinishedSchedules } from './queries.js'
+import { updateRecordingOwner } from './recording-queries.js'
 
 const REPLAN_INTERVAL_MS = 10 * 60_000
 const REPLAN_RETRY_DELAY_MS = 5000
@@ -44,7 +45,16 @@ export function createPlanStore ({ database, config, logger }) {
       entriesByProgramId.set(entry.programId, entry)
       if (entry.status === 'recording') entriesByProgramId.set(entry.guideProgramId, entry)
     }
+    await saveChangedOwners()
     for (const listener of listeners) listener(plan)
+  }
+
+  // A schedule that keeps longer can be saved after a recording has started.
+  async function saveChangedOwners () {
+    for (const { program, scheduleId } of inputs.activeRecordings) {
+      const entry = entriesByProgramId.get(program.id)
+      if (entry && entry.scheduleId !== scheduleId) await updateRecordingOwner(database, entry)
+    }
   }
 
   /**

@@ -13,6 +13,15 @@ export async function listActiveRecordings (database) {
   ))
 }
 
+/** Changes the owner of an active recording. One whose schedule was deleted stays without one. */
+export async function updateRecordingOwner (database, { programId, scheduleId }) {
+  await database.query(
+    `UPDATE recordings SET schedule_id = (SELECT id FROM schedules WHERE id = $2)
+     WHERE status = 'recording' AND program_id = $1 AND schedule_id <> $2`,
+    [programId, scheduleId]
+  )
+}
+
 /** Returns the airings whose recording has recently ended, and the episodes recorded in full. */
 export async function loadHistory (database) {
   const { rows: [{ programIds, episodeKeys }] } = await database.query(

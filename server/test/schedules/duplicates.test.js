@@ -34,6 +34,29 @@ test('an episode on two channels records once under an any-channel rule', () => 
   assert.deepEqual(plan.map(({ status }) => status).sort(), ['duplicate', 'scheduled'])
 })
 
+test('the schedule of a skipped repeat owns the recording if it keeps longer', () => {
+  const otherChannelRepeat = buildProgram({ ...repeat, channelId: 'two' })
+  const keepsOneDay = buildSchedule({ channelId: 'one', keepPolicy: 'days', keepValue: 1 })
+  const keepsAll = buildSchedule({ channelId: 'two' })
+  const schedules = [keepsOneDay, keepsAll]
+
+  const plan = createPlan({ schedules, programs: [premiere, otherChannelRepeat] })
+
+  assert.equal(findEntry(plan, otherChannelRepeat).status, 'duplicate')
+  assert.equal(findEntry(plan, premiere).scheduleId, keepsAll.id)
+})
+
+test('an airing is not skipped for a later one whose schedule keeps shorter', () => {
+  const otherChannelRepeat = buildProgram({ ...repeat, channelId: 'two' })
+  const keepsOneDay = buildSchedule({ channelId: 'two', keepPolicy: 'days', keepValue: 1 })
+  const keepsAll = buildSchedule({ channelId: 'one' })
+  const schedules = [keepsOneDay, keepsAll]
+
+  const plan = createPlan({ schedules, programs: [premiere, otherChannelRepeat] })
+
+  assert.equal(findEntry(plan, premiere).status, 'scheduled')
+})
+
 test('every airing records when skipDuplicates is off', () => {
   const plan = createPlan({ schedules: [buildSchedule({ skipDuplicates: false })], programs })
 

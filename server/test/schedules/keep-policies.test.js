@@ -4,6 +4,7 @@ import { afterEach, beforeEach, test } from 'node:test'
 
 import { subDays } from 'date-fns'
 
+import { insertChannel, insertProgram } from '#test/helpers/guide-factories.js'
 import { insertRecording } from '#test/helpers/recording-factories.js'
 import { insertTestSchedule } from '#test/helpers/schedules.js'
 import { startTestServer } from '#test/helpers/test-server.js'
@@ -87,6 +88,19 @@ test('a keep policy leaves the recordings of other schedules alone', async () =>
   await saveKeepPolicy('days', 1)
 
   assert.deepEqual(await listRecordingTitles(), ['Other', 'No schedule'])
+})
+
+test('a schedule that keeps longer takes over a recording in progress', async () => {
+  await saveKeepPolicy('days', 1)
+  const { id: channelId } = await insertChannel(server.database)
+  const { id: programId, title } = await insertProgram(server.database, { channelId })
+  const recording = await insertAgedRecording({ ageDays: 0, status: 'recording', programId })
+
+  const { body: keepsAll } = await server.api.post('/schedules')
+    .send({ name: 'Keeps all', type: 'series', titleRule: title })
+
+  const { body } = await server.api.get(`/recordings/${recording.id}`).expect(200)
+  assert.equal(body.scheduleId, keepsAll.id)
 })
 
 test('the replan after a new recording expires the oldest', async () => {

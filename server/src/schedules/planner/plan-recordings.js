@@ -56,7 +56,7 @@ function createEntry ({ program, guideProgramId, settings, stop }) {
   return {
     programId: program.id,
     guideProgramId,
-    scheduleId: settings.ownerScheduleId,
+    scheduleId: null,
     scheduleIds: settings.scheduleIds,
     channelId: program.channelId,
     title: program.title,

@@ -1,5 +1,5 @@
 /**
- * Sets the status and its reason on each entry, and reserves a tuner for those that record.
+ * Sets the status, reason and owner of each entry, and reserves a tuner for those that record.
  * @param {object[]} decisions In order of precedence.
  */
 export function assignStatuses (decisions, { history, cancelledProgramIds, timeline }) {
@@ -13,7 +13,12 @@ export function assignStatuses (decisions, { history, cancelledProgramIds, timel
   function isDuplicate (airing) {
     const { episodeKey } = airing.program
     if (episodeKey === null || !airing.settings.skipsDuplicates) return false
-    return history.recordedEpisodeKeys.has(episodeKey) || findReplacement(airing) !== undefined
+    if (history.recordedEpisodeKeys.has(episodeKey)) return true
+
+    const replacement = findReplacement(airing)
+    if (!replacement) return false
+    // An airing leaves the plan when it ends, so it cannot pass its owner to a later one.
+    return replacement.startMs <= airing.startMs || !keepsLonger(airing, replacement)
   }
 
   function reserveTuner (airing, interval) {
@@ -40,10 +45,20 @@ export function assignStatuses (decisions, { history, cancelledProgramIds, timel
   }
 
   for (const { airing, entry } of decisions) {
-    if (entry.status === 'conflict' || entry.status === 'duplicate') {
-      entry.replacementProgramId = findReplacement(airing)?.program.id ?? null
+    const isSkipped = entry.status === 'conflict' || entry.status === 'duplicate'
+    const replacement = isSkipped && findReplacement(airing)
+    if (!replacement) continue
+    entry.replacementProgramId = replacement.program.id
+    if (keepsLonger(airing, replacement)) {
+      const { ownerScheduleId, retentionDays } = airing.settings
+      replacement.settings = { ...replacement.settings, ownerScheduleId, retentionDays }
     }
   }
+  for (const { airing, entry } of decisions) entry.scheduleId = airing.settings.ownerScheduleId
+}
+
+function keepsLonger (airing, otherAiring) {
+  return airing.settings.retentionDays > otherAiring.settings.retentionDays
 }
 
 // A remainder replaces only a simulcast, and a later airing does not replace a program that the
