@@ -68,12 +68,13 @@ export async function listCurrentPrograms (database, now) {
   )
 
   const entriesByChannelId = new Map()
-  for (const { listedChannelId: channelId, ...program } of rows) {
+  for (const row of rows) {
+    const channelId = row.listedChannelId
     const entry = entriesByChannelId.get(channelId) ?? { channelId, current: null, next: null }
     entriesByChannelId.set(channelId, entry)
-    if (program.id === null) continue
-    if (new Date(program.start) <= now) entry.current = program
-    else entry.next = program
+    if (row.id === null) continue
+    if (new Date(row.start) <= now) entry.current = row
+    else entry.next = row
   }
   return [...entriesByChannelId.values()]
 }

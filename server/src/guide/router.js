@@ -1,9 +1,9 @@
 import { Router } from 'express'
 
 import { ProblemError } from '#server/http/problem.js'
-import { willRecord } from '#server/schedules/planner/plan-recordings.js'
 import { findProgram, listCurrentPrograms, listOtherAirings, listPrograms } from './queries.js'
 import { searchPrograms } from './search-programs.js'
+import { serializeProgram } from './serialize-program.js'
 
 // Serializing a longer list would block the event loop, which also copies video.
 const MAX_LISTED_PROGRAM_COUNT = 20_000
@@ -11,12 +11,8 @@ const MAX_LISTED_PROGRAM_COUNT = 20_000
 export function createGuideRouter ({ database, importer, planStore }) {
   const router = Router()
 
-  function addScheduleState (program) {
-    const entry = planStore.findEntry(program.id)
-    return Object.assign(program, {
-      isScheduled: entry ? willRecord(entry) : false,
-      scheduleId: entry?.scheduleId ?? null
-    })
+  function serializeRow (row) {
+    return serializeProgram(row, planStore.findEntry(row.id))
   }
 
   async function requireProgram (programId) {
@@ -34,8 +30,8 @@ export function createGuideRouter ({ database, importer, planStore }) {
     const entries = await listCurrentPrograms(database, new Date())
     response.json(entries.map(({ channelId, current, next }) => ({
       channelId,
-      current: current && addScheduleState(current),
-      next: next && addScheduleState(next)
+      current: current && serializeRow(current),
+      next: next && serializeRow(next)
     })))
   })
 
@@ -47,22 +43,22 @@ export function createGuideRouter ({ database, importer, planStore }) {
       const detail = 'Too many programs to list at once. Choose fewer channels or a shorter time.'
       throw new ProblemError({ code: 'bad_request', detail })
     }
-    response.json(programs.map(addScheduleState))
+    response.json(programs.map(serializeRow))
   })
 
   router.get('/programs/search', async (request, response) => {
     const programs = await searchPrograms(database, { query: request.query.q, now: new Date() })
-    response.json(programs.map(addScheduleState))
+    response.json(programs.map(serializeRow))
   })
 
   router.get('/programs/:id', async (request, response) => {
-    response.json(addScheduleState(await requireProgram(request.params.id)))
+    response.json(serializeRow(await requireProgram(request.params.id)))
   })
 
   router.get('/programs/:id/other-airings', async (request, response) => {
     const program = await requireProgram(request.params.id)
     const airings = await listOtherAirings(database, { programId: program.id, now: new Date() })
-    response.json(airings.map(addScheduleState))
+    response.json(airings.map(serializeRow))
   })
 
   return router
