@@ -1,7 +1,7 @@
 // `key` is the playlist's tvg-id and the name of the logo. `still` is the picture of the stream.
 export const DEMO_CHANNELS = [
   { key: 'north-one', name: 'North One', groups: ['Entertainment'], still: 'lighthouse' },
-  { key: 'meridian', name: 'Meridian', groups: ['Entertainment', 'Factual'], still: 'city' },
+  { key: 'meridian', name: 'Meridian', groups: ['Entertainment', 'Factual'], still: 'railway' },
   { key: 'terra', name: 'Terra', groups: ['Factual'], still: 'mountains' },
   { key: 'arena', name: 'Arena', groups: ['Sport'], still: 'pitch' },
   { key: 'news-24', name: 'News 24', groups: ['News'], still: 'news' },

@@ -1,8 +1,8 @@
-import {
-  addDays, addHours, areIntervalsOverlapping, parse, roundToNearestMinutes, subHours, subMinutes
-} from 'date-fns'
+import { addDays, addHours, areIntervalsOverlapping, parse, subHours, subMinutes } from 'date-fns'
 
 import { buildAiring, findShow, listShows } from './shows.js'
+
+const QUARTER_HOUR_MS = 15 * 60_000
 
 // The demo schedules match both, so two of the three tuners record from the start.
 const RUNNING_PROGRAMS = [
@@ -46,7 +46,8 @@ function buildTimedAirings (show, now) {
 }
 
 function buildRunningProgram ({ elapsedMin, ...fields }, now) {
-  const quarterHour = roundToNearestMinutes(now, { nearestTo: 15, roundingMethod: 'floor' })
-  const start = subMinutes(quarterHour, elapsedMin)
+  // date-fns rounds in local time, which is ambiguous in the hour that the end of DST repeats.
+  const quarterHourStartMs = now.getTime() - now.getTime() % QUARTER_HOUR_MS
+  const start = subMinutes(quarterHourStartMs, elapsedMin)
   return { ...buildAiring(findShow(fields.title), { start, airingIndex: 0 }), ...fields }
 }

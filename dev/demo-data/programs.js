@@ -4,7 +4,7 @@ import { DEMO_CHANNELS } from './channels.js'
 import { buildFixedPrograms } from './fixed-programs.js'
 import { buildAiring, listShows } from './shows.js'
 
-const GUIDE_DAY_COUNT = 8
+export const GUIDE_DAY_COUNT = 8
 const SHORTEST_PROGRAM_MIN = 15
 const GAP_CHANNEL_KEY = 'replay'
 

@@ -1,3 +1,5 @@
+import { getDeviceTimeZone } from '#app/api/device-time-zone.js'
+
 /**
  * Creates the demo schedules through `client` and resolves with them. Tomorrow at 20:45 four of
  * them need a tuner, so with three tuners Night Tram is in conflict.
@@ -30,6 +32,9 @@ export async function createDemoSchedules (client) {
   ]
 
   const schedules = []
-  for (const schedule of inputs) schedules.push(await client.createSchedule({ schedule }))
+  for (const input of inputs) {
+    const schedule = { ...input, timeZone: getDeviceTimeZone() }
+    schedules.push(await client.createSchedule({ schedule }))
+  }
   return schedules
 }

@@ -1,4 +1,4 @@
-import { waitUntil } from '#test/helpers/wait-until.js'
+import { waitUntil } from '../../server/test/helpers/wait-until.js'
 import { insertRecording } from './insert-recording.js'
 import { buildDemoRecordings } from './recordings.js'
 import { createDemoSchedules } from './schedules.js'
