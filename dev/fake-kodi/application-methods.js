@@ -1,23 +1,12 @@
 import { pickProperties } from './properties.js'
 import { RpcError } from './rpc-error.js'
 
-/** The minor version and the JSON-RPC version of each Kodi release that the fake imitates. */
-const RELEASES = {
-  12: { name: 'XBMC', minor: 3, apiVersion: { major: 6, minor: 0, patch: 0 } },
-  13: { name: 'XBMC', minor: 2, apiVersion: { major: 6, minor: 14, patch: 0 } },
-  17: { name: 'Kodi', minor: 6, apiVersion: { major: 8, minor: 0, patch: 0 } },
-  20: { name: 'Kodi', minor: 1, apiVersion: { major: 13, minor: 0, patch: 0 } }
-}
+const MINOR_VERSIONS = { 12: 3, 13: 2, 17: 6, 20: 1 }
 
 export const APPLICATION_METHODS = {
-  'JSONRPC.Ping': () => 'pong',
-
-  'JSONRPC.Version': (params, { switches }) => ({ version: RELEASES[switches.version].apiVersion }),
-
-  'Application.GetProperties': ({ properties }, { state, switches }) => {
-    const { name, minor } = RELEASES[switches.version]
-    const version = { major: switches.version, minor, tag: 'stable' }
-    return pickProperties({ name, version, volume: state.volume, muted: state.isMuted }, properties)
+  'Application.GetProperties': ({ properties }, { state, switches: { version: major } }) => {
+    const version = { major, minor: MINOR_VERSIONS[major], tag: 'stable' }
+    return pickProperties({ version, volume: state.volume, muted: state.isMuted }, properties)
   },
 
   'Application.SetVolume': ({ volume }, { state }) => {
@@ -27,7 +16,7 @@ export const APPLICATION_METHODS = {
   },
 
   'Application.SetMute': ({ mute }, { state }) => {
-    state.isMuted = mute === 'toggle' ? !state.isMuted : mute
+    state.isMuted = mute
     return state.isMuted
   }
 }

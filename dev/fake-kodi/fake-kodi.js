@@ -14,13 +14,12 @@ const METHODS = { ...APPLICATION_METHODS, ...GUI_METHODS, ...PLAYER_METHODS }
  * @param {{ version?: 12 | 13 | 17 | 20, login: { username: string, password: string } }} options
  */
 export function createFakeKodi ({ version = 20, login }) {
-  const defaultSwitches = {
+  const switches = {
     version,
     isConnectionDropped: false,
     isFileMissing: false,
     isLoginRejected: false
   }
-  const switches = { ...defaultSwitches }
   const state = createState()
   const requestBodies = []
 
@@ -47,11 +46,6 @@ export function createFakeKodi ({ version = 20, login }) {
     startPlayback: (playback) => startPlayback(state, playback),
     openKeyboard () {
       state.dialog = WINDOWS.keyboard
-    },
-    reset () {
-      Object.assign(switches, defaultSwitches)
-      Object.assign(state, createState())
-      requestBodies.length = 0
     }
   }
 }

@@ -37,9 +37,9 @@ export const PLAYER_METHODS = {
     return { item: { label, type: 'unknown', ...pickProperties({ file, title: '' }, properties) } }
   },
 
-  'Player.PlayPause': ({ playerid, play = 'toggle' }, kodi) => {
+  'Player.PlayPause': ({ playerid, play }, kodi) => {
     const playback = requirePlayback(kodi, playerid)
-    playback.isPaused = play === 'toggle' ? !playback.isPaused : !play
+    playback.isPaused = !play
     return pickProperties(getPlayerProperties(playback), ['speed'])
   },
 

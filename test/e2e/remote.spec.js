@@ -1,10 +1,9 @@
 import { paths } from '#app/navigation/paths.js'
 import { KODI_LOGIN } from '#dev/logins.js'
+import { getButton } from '#test/fixtures/locators.js'
 import { expect, test } from '#test/fixtures/test.js'
 
 const PLAYBACK = { file: 'smb://nas/tv/a.ts', positionSec: 600, durationSec: 3600, isPaused: true }
-
-const getButton = (page, name) => page.getByRole('button', { name, exact: true })
 
 test('three quick taps of +30 s at 10:00 show 11:30', async ({ page, app, kodi }) => {
   kodi.startPlayback(PLAYBACK)

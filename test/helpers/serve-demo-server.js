@@ -1,4 +1,4 @@
-// Entry point of the child process that demo-server.js starts.
+// For `forkServer`: the real server with the demo data.
 import { once } from 'node:events'
 
 import { seedDemoData } from '#dev/demo-data/seed.js'

@@ -1,14 +1,2 @@
-import { setTimeout } from 'node:timers/promises'
-
-const POLL_INTERVAL_MS = 25
-
-/** Polls `getValue` and resolves with its first truthy result. Needs real timers. */
-export async function waitUntil (getValue, { timeoutMs = 30_000 } = {}) {
-  const deadline = Date.now() + timeoutMs
-  while (Date.now() < deadline) {
-    const value = await getValue()
-    if (value) return value
-    await setTimeout(POLL_INTERVAL_MS)
-  }
-  throw new Error(`Condition not met within timeoutMs=${timeoutMs}: ${getValue}`)
-}
+// The server's tests own this helper, because they import nothing from outside server/.
+export { waitUntil } from '../../server/test/helpers/wait-until.js'

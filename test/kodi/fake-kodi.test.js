@@ -13,7 +13,6 @@ const TIME = { hours: 0, minutes: 1, seconds: 40, milliseconds: 0 }
 test('the fake Kodi answers like the real one while idle', async () => {
   const fake = await startFakeKodi()
   const calls = [
-    { method: 'JSONRPC.Ping' },
     { method: 'Player.Unknown' },
     { method: 'Player.GetActivePlayers' },
     { method: 'Player.GetProperties', params: { playerid: 1, properties: PLAYER_PROPERTIES } },
@@ -23,6 +22,7 @@ test('the fake Kodi answers like the real one while idle', async () => {
     { method: 'Player.SetSubtitle', params: { playerid: 1, subtitle: 'off' } },
     { method: 'Player.Stop', params: { playerid: 1 } },
     { method: 'Application.SetVolume', params: { volume: 101 } },
+    { method: 'Application.SetMute', params: { mute: false } },
     { method: 'Input.ExecuteAction', params: { action: 'unknown' } }
   ]
 

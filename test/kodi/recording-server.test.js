@@ -1,22 +1,23 @@
 import { differenceInSeconds } from 'date-fns'
 
+import { createAircheckClient } from '#app/api/aircheck/client.js'
 import { getLiveStreamUrl, getRecordingUrl } from '#app/playback/media-urls.js'
+import { forkServer } from '#test/helpers/fork-server.js'
 import { waitUntil } from '#test/helpers/wait-until.js'
 import { client, waitForPositionAfter } from './helpers/client.js'
-import { startRecordingServer } from './helpers/server.js'
 
 const PLAYBACK_OPTIONS = { shareMappings: [], prefersStreaming: false }
 const RECORDED_DURATION_SEC = 12
 
-jest.setTimeout(120_000)
-
 let server
+let serverClient
 let programs
 
 beforeAll(async () => {
-  server = await startRecordingServer()
+  server = await forkServer(require.resolve('./helpers/server-process.js'))
+  serverClient = createAircheckClient(server.connection)
   programs = await waitUntil(async () => {
-    const matches = await server.client.searchPrograms({ query: 'Stories' })
+    const matches = await serverClient.searchPrograms({ query: 'Stories' })
     return matches.length > 0 && matches
   })
 })
@@ -25,21 +26,21 @@ afterAll(() => server.stop())
 
 /** Schedules the running `program` and resolves with its recording once that has some video. */
 async function startRecording ({ id: programId, title, channelId }) {
-  await server.client.createSchedule({ schedule: { name: title, type: 'once', programId } })
+  await serverClient.createSchedule({ schedule: { name: title, type: 'once', programId } })
   const { recordingId } = await waitUntil(async () => {
-    const activeRecordings = await server.client.listActiveRecordings()
+    const activeRecordings = await serverClient.listActiveRecordings()
     return activeRecordings.find((recording) => recording.channelId === channelId)
   })
   return waitUntil(async () => {
-    const recording = await server.client.getRecording({ recordingId })
+    const recording = await serverClient.getRecording({ recordingId })
     return differenceInSeconds(new Date(), recording.start) >= RECORDED_DURATION_SEC && recording
   })
 }
 
 test('plays a file that the server has recorded, from the share', async () => {
   const { id: recordingId } = await startRecording(programs[0])
-  await server.client.stopRecording({ recordingId })
-  const recording = await server.client.getRecording({ recordingId })
+  await serverClient.stopRecording({ recordingId })
+  const recording = await serverClient.getRecording({ recordingId })
 
   await client.castMedia({ url: getRecordingUrl(recording, PLAYBACK_OPTIONS) })
 
@@ -48,7 +49,7 @@ test('plays a file that the server has recorded, from the share', async () => {
 })
 
 test('plays a live stream', async () => {
-  const liveStream = await server.client.tuneChannel({ channelId: programs[1].channelId })
+  const liveStream = await serverClient.tuneChannel({ channelId: programs[1].channelId })
 
   await client.castMedia({ url: getLiveStreamUrl(liveStream, []) })
 
@@ -61,6 +62,6 @@ test('plays a growing recording past its length at open', async () => {
   await client.castMedia({ url: getRecordingUrl(recording, PLAYBACK_OPTIONS) })
 
   const lengthAtOpenSec = differenceInSeconds(new Date(), recording.start)
-  const player = await waitForPositionAfter(lengthAtOpenSec + 2, { timeoutMs: 60_000 })
+  const player = await waitForPositionAfter(lengthAtOpenSec + 2)
   expect(player.file).toBe(recording.httpUrl)
 })

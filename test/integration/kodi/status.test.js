@@ -1,7 +1,7 @@
 import { createKodiClient } from '#app/api/kodi/client.js'
-import { listenOnLoopback } from '#dev/listen.js'
 import { findClosedPort } from '#test/helpers/closed-port.js'
 import { startFakeKodi } from '#test/helpers/fake-kodi.js'
+import { serveDuringTest } from '#test/helpers/serve-during-test.js'
 
 test.each([13, 17, 20])('reports an idle Kodi %i without a player', async (version) => {
   const { client } = await startFakeKodi({ version })
@@ -73,9 +73,9 @@ test('names the address of an unreachable media center', async () => {
 })
 
 test('rejects a web server that is not Kodi', async () => {
-  const server = await listenOnLoopback((request, response) => response.end('<html></html>'))
+  const connection = await serveDuringTest((request, response) => response.end('<html></html>'))
 
-  const request = createKodiClient(server).getStatus().finally(server.close)
+  const request = createKodiClient(connection).getStatus()
 
   await expect(request).rejects.toMatchObject({ code: 'unexpected_response' })
 })
