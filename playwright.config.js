@@ -36,7 +36,7 @@ export default defineConfig({
     }
   },
   projects: [
-    { name: 'e2e', testDir: 'test/e2e', use: { viewport: LARGE_PHONE } },
+    { name: 'e2e', testDir: 'test/e2e', use: { viewport: LARGE_PHONE, guideDayCount: 2 } },
     createScreenshotProject('light', SMALL_PHONE),
     createScreenshotProject('light', LARGE_PHONE),
     createScreenshotProject('dark', SMALL_PHONE),

@@ -19,7 +19,7 @@ export const SHARE_UNC_PATH = String.raw`\\nas\tv`
  * `databaseName` and `recordingsDirectory`: both are deleted before the start and by `stop`.
  */
 export async function startAircheckServer ({
-  databaseName, recordingsDirectory, tuner, tunerCount, port, timeouts
+  databaseName, recordingsDirectory, tuner, tunerCount, port
 }) {
   async function deleteData () {
     await dropDatabase(databaseName)
@@ -39,7 +39,7 @@ export async function startAircheckServer ({
     LOG_LEVEL: process.env.LOG_LEVEL ?? 'error'
   })
   const logger = createLogger({ level: config.logLevel })
-  const services = await startServices({ config, logger, timeouts })
+  const services = await startServices({ config, logger })
   await services.importer.runImport()
 
   const faults = { ...NO_FAULTS }
