@@ -1,23 +1,22 @@
 import { StyleSheet } from 'react-native'
+import { IconButton as PaperIconButton } from 'react-native-paper'
 
-import { TOUCH_TARGET_SIZE } from '#app/styles/metrics.js'
+import { DISABLED_OPACITY, TOUCH_TARGET_SIZE } from '#app/styles/metrics.js'
 import { Icon } from './icon.jsx'
-import { Touchable } from './touchable.jsx'
 
 /** `label` is the accessible name. */
-export function IconButton ({ icon, label, size, color, style, ...touchableProps }) {
+export function IconButton ({ icon, label, size, color, style, ...buttonProps }) {
   return (
-    <Touchable aria-label={label} style={[styles.button, style]} {...touchableProps}>
-      <Icon name={icon} size={size} color={color} />
-    </Touchable>
+    <PaperIconButton
+      aria-label={label}
+      icon={() => <Icon name={icon} size={size} color={color} />}
+      style={[styles.button, buttonProps.disabled && styles.disabled, style]}
+      {...buttonProps}
+    />
   )
 }
 
 const styles = StyleSheet.create({
-  button: {
-    width: TOUCH_TARGET_SIZE,
-    height: TOUCH_TARGET_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center'
-  }
+  button: { width: TOUCH_TARGET_SIZE, height: TOUCH_TARGET_SIZE, margin: 0, borderRadius: 0 },
+  disabled: { opacity: DISABLED_OPACITY }
 })

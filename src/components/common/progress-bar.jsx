@@ -1,24 +1,27 @@
-import { View } from 'react-native'
-import { useTheme } from 'react-native-paper'
+import { StyleSheet, View } from 'react-native'
+import { ProgressBar as PaperProgressBar, useTheme } from 'react-native-paper'
+
+// An animated bar would lag behind a dragged seek thumb and slide in each recycled list row.
+const THEME_WITHOUT_ANIMATION = { animation: { scale: 0 } }
 
 /** `progress` is a fraction from 0 to 1; `label` is the accessible name. */
 export function ProgressBar ({
   progress, label, height = 4, color = 'accent', trackColor = 'divider', style
 }) {
   const { colors, shadows, isLive } = useTheme()
-  const percent = Math.min(Math.max(progress || 0, 0), 1) * 100
-  const fillStyle = { width: `${percent}%`, height, backgroundColor: colors[color] }
+  const fraction = Math.min(Math.max(progress || 0, 0), 1)
+  const glowStyle = { width: `${fraction * 100}%`, boxShadow: shadows.glow }
 
   return (
-    <View
-      role='progressbar'
-      aria-label={label}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={Math.round(percent)}
-      style={[{ height, backgroundColor: colors[trackColor] }, style]}
-    >
-      <View style={[fillStyle, isLive && { boxShadow: shadows.glow }]} />
+    <View style={[{ height }, style]}>
+      {isLive && <View style={[StyleSheet.absoluteFill, glowStyle]} />}
+      <PaperProgressBar
+        aria-label={label}
+        progress={fraction}
+        color={colors[color]}
+        theme={THEME_WITHOUT_ANIMATION}
+        style={{ height, backgroundColor: colors[trackColor] }}
+      />
     </View>
   )
 }

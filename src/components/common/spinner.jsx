@@ -1,5 +1,4 @@
-import { ActivityIndicator } from 'react-native'
-import { useTheme } from 'react-native-paper'
+import { ActivityIndicator, useTheme } from 'react-native-paper'
 
 export function Spinner ({ size = 18, color = 'secondaryText' }) {
   const { colors } = useTheme()

@@ -1,5 +1,4 @@
 import { StyleSheet, View } from 'react-native'
-import { Portal } from 'react-native-paper'
 import { Outlet } from 'react-router-native'
 
 import { useAlerts } from '#app/hooks/use-alerts.js'
@@ -13,10 +12,10 @@ export function RootLayout () {
   useAlerts()
 
   return (
-    <Portal.Host>
+    <>
       <View style={styles.pages}><Outlet /></View>
       <Toast />
-    </Portal.Host>
+    </>
   )
 }
 
