@@ -15,8 +15,11 @@ export function RecordingDetailPage () {
   const query = useRecording(recordingId)
   const goBack = useGoBack()
 
-  const recording = query.data
-  const Actions = recording?.status === 'recording' ? ActiveRecordingActions : EndedRecordingActions
+  function renderActions (recording) {
+    if (recording.status === 'recording') return <ActiveRecordingActions recording={recording} />
+    return <EndedRecordingActions recording={recording} onDeleted={goBack} />
+  }
+
   const notFound = (
     <EmptyState
       icon='filmstrip-off'
@@ -28,9 +31,9 @@ export function RecordingDetailPage () {
   )
 
   return (
-    <Page title='Recording' footer={recording && <Actions recording={recording} />}>
+    <Page title='Recording' footer={query.data && renderActions(query.data)}>
       <QueryResult query={query} notFound={notFound}>
-        {() => <RecordingOverview recording={recording} />}
+        {(recording) => <RecordingOverview recording={recording} />}
       </QueryResult>
     </Page>
   )

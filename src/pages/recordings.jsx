@@ -9,6 +9,7 @@ import { TextInput } from '#app/components/common/text-input.jsx'
 import { TabPage } from '#app/components/layout/tab-page.jsx'
 import { NoRecordings } from '#app/components/recordings/no-recordings.jsx'
 import { RecordingList } from '#app/components/recordings/recording-list.jsx'
+import { useBackOverride } from '#app/hooks/use-back-override.js'
 import { useServerQuery } from '#app/hooks/use-server-query.js'
 import { listRecordings } from '#app/store/recordings.js'
 import { serverApi } from '#app/store/server-api.js'
@@ -19,6 +20,7 @@ export function RecordingsPage () {
   const [isFilterOpen, setIsFilterOpen] = useState(false)
   const [filterText, setFilterText] = useState('')
   const deferredFilterText = useDeferredValue(filterText)
+  useBackOverride({ isEnabled: isFilterOpen, onBack: toggleFilter })
 
   function refreshPage () {
     dispatch(serverApi.util.invalidateTags(['ActiveRecordings', 'Status']))

@@ -4,14 +4,12 @@ import { useDispatch } from 'react-redux'
 import { ConfirmDialog } from '#app/components/common/confirm-dialog.jsx'
 import { SwitchRow } from '#app/components/common/switch-row.jsx'
 import { formatBytes } from '#app/formatting/numbers.js'
-import { useGoBack } from '#app/hooks/use-go-back.js'
 import { formatRecordingName } from '#app/recordings/labels.js'
 import { useDeleteRecordingMutation } from '#app/store/recordings.js'
 import { showToast } from '#app/store/toast.js'
 
-export function DeleteRecordingDialog ({ recording, onDismiss }) {
+export function DeleteRecordingDialog ({ recording, onDeleted, onDismiss }) {
   const dispatch = useDispatch()
-  const goBack = useGoBack()
   const [deleteRecording, deletion] = useDeleteRecordingMutation()
   const [alsoDeleteFile, setAlsoDeleteFile] = useState(false)
   const { id: recordingId, fileSizeBytes } = recording
@@ -21,7 +19,7 @@ export function DeleteRecordingDialog ({ recording, onDismiss }) {
     const { error } = await deleteRecording({ recordingId, alsoDeleteFile })
     if (error) return
     dispatch(showToast(alsoDeleteFile ? 'Recording and file deleted' : 'Recording removed'))
-    goBack()
+    onDeleted()
   }
 
   return (

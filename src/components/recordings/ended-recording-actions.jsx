@@ -9,7 +9,7 @@ import { useUpdateRecordingMutation } from '#app/store/recordings.js'
 import { showToast } from '#app/store/toast.js'
 import { DeleteRecordingDialog } from './delete-recording-dialog.jsx'
 
-export function EndedRecordingActions ({ recording }) {
+export function EndedRecordingActions ({ recording, onDeleted }) {
   const dispatch = useDispatch()
   const isOffline = useIsOffline()
   const [updateRecording, { isLoading: isUpdating }] = useUpdateRecordingMutation()
@@ -48,6 +48,7 @@ export function EndedRecordingActions ({ recording }) {
       {isDeleteDialogOpen && (
         <DeleteRecordingDialog
           recording={recording}
+          onDeleted={onDeleted}
           onDismiss={() => setIsDeleteDialogOpen(false)}
         />
       )}

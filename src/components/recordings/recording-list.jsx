@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list'
-import { useCallback, useMemo, useState } from 'react'
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react'
 import { useNavigate } from 'react-router-native'
 
 import { Button } from '#app/components/common/button.jsx'
@@ -17,6 +17,7 @@ import { RecordingFilters } from './recording-filters.jsx'
 export function RecordingList ({ recordings, filterText, onClearFilterText, refreshControl }) {
   const navigate = useNavigate()
   const today = useToday()
+  const listRef = useRef(null)
   const [selectedChannelId, setSelectedChannelId] = useState(null)
   const [sortOrder, setSortOrder] = useState('newest')
   const [expandedTitles, setExpandedTitles] = useState([])
@@ -29,6 +30,8 @@ export function RecordingList ({ recordings, filterText, onClearFilterText, refr
     [recordings, channelId, filterText, sortOrder]
   )
   const rows = useMemo(() => flattenGroups(groups, expandedTitles), [groups, expandedTitles])
+
+  useEffect(() => { listRef.current.scrollToTop() }, [filterText])
 
   const openRecording = useCallback((id) => navigate(paths.recording(id)), [navigate])
   const toggleGroup = useCallback((title) => {
@@ -59,6 +62,7 @@ export function RecordingList ({ recordings, filterText, onClearFilterText, refr
 
   return (
     <FlashList
+      ref={listRef}
       data={rows}
       renderItem={renderRow}
       keyExtractor={(row) => row.key}
