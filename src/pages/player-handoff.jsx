@@ -1,20 +1,16 @@
 import { useEffect, useEffectEvent } from 'react'
-import { StyleSheet, View } from 'react-native'
 import { useDispatch } from 'react-redux'
 import { useLocation } from 'react-router-native'
 
 import { removeCredentials } from '#app/api/kodi/remove-credentials.js'
 import { Button } from '#app/components/common/button.jsx'
 import { EmptyState } from '#app/components/common/empty-state.jsx'
-import { Section } from '#app/components/common/section.jsx'
-import { Text } from '#app/components/common/text.jsx'
 import { Page } from '#app/components/layout/page.jsx'
 import { useAsyncAction } from '#app/hooks/use-async-action.js'
 import { useGoBack } from '#app/hooks/use-go-back.js'
 import { describePlayerError } from '#app/playback/player-errors.js'
 import { encodeForPlayer } from '#app/playback/share-urls.js'
 import { playOnPhone } from '#app/store/playback.js'
-import { PAGE_MARGIN, spacing } from '#app/styles/metrics.js'
 
 /** Opens `location.state.media` in an external player and closes when that player returns. */
 export function PlayerHandoffPage () {
@@ -31,18 +27,15 @@ export function PlayerHandoffPage () {
 
   return (
     <Page title='Play on phone' hasConnectionBanner={false}>
-      <EmptyState icon='cellphone-play' {...describeHandoff(media, playback.error)}>
+      <EmptyState
+        icon='cellphone-play'
+        details={{ title: 'Address', text: removeCredentials(encodeForPlayer(media.url)) }}
+        {...describeHandoff(media, playback.error)}
+      >
         {playback.error && (
           <Button variant='primary' label='Try again' onPress={() => playback.run()} />
         )}
       </EmptyState>
-      <View style={styles.address}>
-        <Section title='Address' gap={spacing.sm}>
-          <Text selectable variant='secondary' numberOfLines={4}>
-            {removeCredentials(encodeForPlayer(media.url))}
-          </Text>
-        </Section>
-      </View>
     </Page>
   )
 }
@@ -51,7 +44,3 @@ function describeHandoff (media, error) {
   if (error) return describePlayerError(error)
   return { title: 'Opening player', message: `${media.title} plays in your video player.` }
 }
-
-const styles = StyleSheet.create({
-  address: { padding: PAGE_MARGIN }
-})

@@ -94,3 +94,22 @@ test.describe('a recording with a saved position', () => {
       .toMatchObject({ isWatched: true, lastPositionSec: 0 })
   })
 })
+
+test.describe('in landscape', () => {
+  test.use({ viewport: { width: 740, height: 336 } })
+
+  test.beforeEach(async ({ app, server }) => {
+    const { id } = await server.addRecording()
+    await app.open({ path: paths.recording(id), standIns: { videoPlayer: { isInstalled: false } } })
+  })
+
+  test('the primary button shows without scrolling', async ({ page }) => {
+    await expect(page.getByRole('button', { name: 'Play on media center' })).toBeInViewport()
+  })
+
+  test('the install message shows without scrolling', async ({ page }) => {
+    await page.getByRole('button', { name: 'Play on phone' }).click()
+
+    await expect(page.getByText('Install a video player')).toBeInViewport({ ratio: 1 })
+  })
+})

@@ -51,3 +51,37 @@ test('refetches a stale list on return from another tab', async () => {
 
   expect(await screen.findByText('Night Tram')).toBeOnTheScreen()
 })
+
+test('Back closes the filter instead of leaving the app', async () => {
+  const app = await renderApp({ client: { listRecordings: () => [buildRecording()] } })
+  await app.user.press(await screen.findByRole('button', { name: 'Filter recordings' }))
+
+  await app.pressBack()
+
+  expect(screen.queryByLabelText('Filter by title')).toBeNull()
+})
+
+test('the only recording of a title shows its episode', async () => {
+  const episode = { episodeTitle: 'The Long Fog', seasonNumber: 2, episodeNumber: 5 }
+
+  await renderApp({ client: { listRecordings: () => [buildRecording(episode)] } })
+
+  expect(await screen.findByText('S2 E5 · The Long Fog')).toBeOnTheScreen()
+})
+
+test('a deletion that completes after its dialog was dismissed closes the page', async () => {
+  const app = await renderApp({
+    path: paths.recording('1'),
+    client: {
+      getRecording: () => buildRecording({ id: '1' }),
+      deleteRecording: () => new Promise((resolve) => setTimeout(resolve, 5000))
+    }
+  })
+  await app.user.press(await screen.findByRole('button', { name: 'Delete' }))
+  await app.user.press(screen.getAllByRole('button', { name: 'Delete' }).at(-1))
+  await app.user.press(screen.getByRole('button', { name: 'Cancel' }))
+
+  await advanceTime(5000)
+
+  expect(app.getPathname()).toBe(paths.recordings)
+})

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native'
-import { Image } from 'react-native'
+import { Dimensions, Image } from 'react-native'
 
 import { ApiError } from '#app/api/api-error.js'
 import { refetchServerData } from '#app/store/server-api.js'
@@ -9,6 +9,9 @@ import { advanceTime, renderApp } from '#test/helpers/render-app.jsx'
 const DATABASE_ERROR = new ApiError({ code: 'database_unavailable', message: 'No database' })
 const NETWORK_ERROR = new ApiError({ code: 'unreachable', message: 'Server not reachable' })
 const THUMBNAIL_URL = 'http://127.0.0.1/night-tram.jpg'
+
+// React Native's Jest mock has a font scale of 2, at which the list has no thumbnails.
+beforeAll(() => Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } }))
 
 async function renderLoadedList () {
   const recording = buildRecording({ title: 'Night Tram', thumbnailUrl: THUMBNAIL_URL })

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native'
 import { useTheme } from 'react-native-paper'
 
+import { COMPACT_MAX_FONT_SCALE } from '#app/styles/metrics.js'
 import { Text } from './text.jsx'
 
 export function Badge ({ label, color, uppercase = true }) {
@@ -12,6 +13,7 @@ export function Badge ({ label, color, uppercase = true }) {
         variant='label'
         color={color ?? 'secondaryText'}
         numberOfLines={1}
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
         style={[styles.label, !uppercase && styles.originalCase]}
       >
         {label}

@@ -45,6 +45,7 @@ export function Button ({
 const styles = StyleSheet.create({
   button: {
     minHeight: TOUCH_TARGET_SIZE,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,23 +1,19 @@
-import { StyleSheet, useWindowDimensions } from 'react-native'
+import { StyleSheet } from 'react-native'
 
 import { Picture } from './picture.jsx'
 import { ProgressBar } from './progress-bar.jsx'
 
 const ASPECT_RATIO = 16 / 9
-const MAX_WINDOW_HEIGHT_FRACTION = 0.4
 
 /** The picture of a recording or program: list-sized, or `large` at the top of a detail page. */
 export function Thumbnail ({ url, title, large, progress = 0, style }) {
-  const { width, height } = useWindowDimensions()
-  const largeStyle = { height: Math.min(width / ASPECT_RATIO, height * MAX_WINDOW_HEIGHT_FRACTION) }
-
   return (
     <Picture
       url={url}
       name={title}
       initialsSize={large ? 66 : 22}
       resizeMode='cover'
-      style={[large ? largeStyle : styles.small, style]}
+      style={[large ? styles.large : styles.small, style]}
     >
       {progress > 0 && (
         <ProgressBar
@@ -34,5 +30,6 @@ export function Thumbnail ({ url, title, large, progress = 0, style }) {
 
 const styles = StyleSheet.create({
   small: { width: 96, aspectRatio: ASPECT_RATIO },
+  large: { width: '100%', aspectRatio: ASPECT_RATIO },
   progress: { position: 'absolute', left: 0, right: 0, bottom: 0 }
 })

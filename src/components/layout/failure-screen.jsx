@@ -2,25 +2,20 @@ import { StyleSheet } from 'react-native'
 import { SafeAreaView } from 'react-native-safe-area-context'
 
 import { EmptyState } from '#app/components/common/empty-state.jsx'
-import { Section } from '#app/components/common/section.jsx'
-import { Text } from '#app/components/common/text.jsx'
-import { PAGE_MARGIN, spacing } from '#app/styles/metrics.js'
 
 /** Replaces the whole app after `error`. `children` are the buttons that recover from it. */
 export function FailureScreen ({ title, message, error, children }) {
+  const details = { title: 'Details', text: error.message }
+
   return (
     <SafeAreaView role='main' edges={['bottom']} style={styles.screen}>
-      <EmptyState icon='television-classic-off' title={title} message={message}>
+      <EmptyState icon='television-classic-off' title={title} message={message} details={details}>
         {children}
       </EmptyState>
-      <Section title='Details' gap={spacing.sm} style={styles.details}>
-        <Text selectable variant='secondary' numberOfLines={4}>{error.message}</Text>
-      </Section>
     </SafeAreaView>
   )
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1 },
-  details: { marginHorizontal: PAGE_MARGIN, marginBottom: PAGE_MARGIN }
+  screen: { flex: 1 }
 })

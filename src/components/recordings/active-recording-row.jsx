@@ -6,6 +6,7 @@ import { Text } from '#app/components/common/text.jsx'
 import { Touchable } from '#app/components/common/touchable.jsx'
 import { formatTimeLeft } from '#app/formatting/durations.js'
 import { joinLabels } from '#app/formatting/labels.js'
+import { useHasLargeFont } from '#app/hooks/use-has-large-font.js'
 import { useTimeFormat } from '#app/hooks/use-time-format.js'
 import { paths } from '#app/navigation/paths.js'
 import { getElapsedFraction } from '#app/playback/elapsed-fraction.js'
@@ -14,11 +15,12 @@ import { spacing, TOUCH_TARGET_SIZE } from '#app/styles/metrics.js'
 export function ActiveRecordingRow ({ activeRecording, now }) {
   const navigate = useNavigate()
   const { formatTimeRange } = useTimeFormat()
+  const hasLargeFont = useHasLargeFont()
   const { recordingId, programTitle, channelName } = activeRecording
 
   return (
     <Touchable onPress={() => navigate(paths.recording(recordingId))} style={styles.row}>
-      <View style={styles.titleLine}>
+      <View style={!hasLargeFont && styles.titleLine}>
         <Text variant='heading' numberOfLines={1} style={styles.title}>{programTitle}</Text>
         <Text variant='metadata'>{formatState(activeRecording, now)}</Text>
       </View>
@@ -43,6 +45,6 @@ function formatState (activeRecording, now) {
 const styles = StyleSheet.create({
   row: { minHeight: TOUCH_TARGET_SIZE },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  title: { flex: 1 },
+  title: { flexGrow: 1, flexShrink: 1 },
   progress: { marginTop: spacing.xs }
 })

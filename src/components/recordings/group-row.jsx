@@ -6,7 +6,8 @@ import { ListRow } from '#app/components/common/list-row.jsx'
 import { Text } from '#app/components/common/text.jsx'
 import { Thumbnail } from '#app/components/common/thumbnail.jsx'
 import { formatDay } from '#app/formatting/days.js'
-import { joinLabels } from '#app/formatting/labels.js'
+import { formatEpisodeLabel, joinLabels } from '#app/formatting/labels.js'
+import { useHasLargeFont } from '#app/hooks/use-has-large-font.js'
 import { getWatchedFraction } from '#app/playback/elapsed-fraction.js'
 import { formatGroupSummary } from '#app/recordings/labels.js'
 import { spacing } from '#app/styles/metrics.js'
@@ -16,22 +17,28 @@ import { RecordingBadge } from './recording-badge.jsx'
 export const GroupRow = memo(function GroupRow ({
   recordings, isExpanded, today, onToggle, onOpen
 }) {
+  const hasLargeFont = useHasLargeFont()
   const [firstRecording] = recordings
   const { id, title, channelName, programStart } = firstRecording
-  const thumbnailUrl = recordings.find((recording) => recording.thumbnailUrl)?.thumbnailUrl
+  const isSingle = recordings.length === 1
+  const url = recordings.find((recording) => recording.thumbnailUrl)?.thumbnailUrl
+  const progress = isSingle ? getWatchedFraction(firstRecording) : 0
+  const thumbnail = !hasLargeFont && <Thumbnail url={url} title={title} progress={progress} />
 
-  if (recordings.length === 1) {
-    const progress = getWatchedFraction(firstRecording)
+  if (isSingle) {
+    const episodeLabel = formatEpisodeLabel(firstRecording)
     return (
       <ListRow
         title={title}
         titleVariant='heading'
-        subtitle={joinLabels(channelName, formatDay(programStart, today))}
-        leading={<Thumbnail url={thumbnailUrl} title={title} progress={progress} />}
+        leading={thumbnail}
         trailing={progress === 0 && <RecordingBadge recording={firstRecording} />}
         hasChevron={progress > 0}
         onPress={() => onOpen(id)}
-      />
+      >
+        {Boolean(episodeLabel) && <Text variant='secondary' numberOfLines={1}>{episodeLabel}</Text>}
+        <Text variant='metadata'>{joinLabels(channelName, formatDay(programStart, today))}</Text>
+      </ListRow>
     )
   }
 
@@ -41,7 +48,7 @@ export const GroupRow = memo(function GroupRow ({
       title={title}
       titleVariant='heading'
       subtitle={formatGroupSummary(recordings)}
-      leading={<Thumbnail url={thumbnailUrl} title={title} />}
+      leading={thumbnail}
       trailing={
         <View style={styles.count}>
           <Text variant='secondary'>{recordings.length}</Text>

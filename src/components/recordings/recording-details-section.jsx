@@ -9,11 +9,13 @@ import { spacing } from '#app/styles/metrics.js'
 export function RecordingDetailsSection ({ recording }) {
   const { scheduleId, fileSizeBytes, filePath } = recording
   const { data: schedule } = useServerQuery(getSchedule, { scheduleId }, { skip: !scheduleId })
+  const hasFailed = recording.status === 'failed'
 
   return (
     <Section title='Details' gap={spacing.sm}>
       <DetailRow label='Schedule' value={schedule?.name} />
-      <DetailRow label='Watched' value={formatWatchedPosition(recording)} />
+      {hasFailed && <DetailRow label='Status' value='Failed' />}
+      {!hasFailed && <DetailRow label='Watched' value={formatWatchedPosition(recording)} />}
       <DetailRow label='Size' value={fileSizeBytes && formatBytes(fileSizeBytes)} />
       <DetailRow label='File' value={filePath} />
     </Section>

@@ -1,5 +1,6 @@
-import { ScrollView, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
+import { DetailScrollView } from '#app/components/common/detail-scroll-view.jsx'
 import { InlineMessage } from '#app/components/common/inline-message.jsx'
 import { Text } from '#app/components/common/text.jsx'
 import { Thumbnail } from '#app/components/common/thumbnail.jsx'
@@ -9,7 +10,7 @@ import { formatLength } from '#app/formatting/durations.js'
 import { formatEpisodeLabel, joinLabels } from '#app/formatting/labels.js'
 import { useTimeFormat } from '#app/hooks/use-time-format.js'
 import { getWatchedFraction } from '#app/playback/elapsed-fraction.js'
-import { pageContentStyle, spacing } from '#app/styles/metrics.js'
+import { spacing } from '#app/styles/metrics.js'
 import { RecordingDetailsSection } from './recording-details-section.jsx'
 import { RecordingProgressPanel } from './recording-progress-panel.jsx'
 
@@ -20,31 +21,22 @@ export function RecordingOverview ({ recording }) {
   const airTime = `${formatDay(recording.start)}, ${formatTimeRange(recording)}`
   const hasFailed = status === 'failed'
 
+  const header = status === 'recording'
+    ? <RecordingProgressPanel recording={recording} />
+    : <Thumbnail large url={thumbnailUrl} title={title} progress={getWatchedFraction(recording)} />
+
   return (
-    <ScrollView>
-      {status === 'recording' && <RecordingProgressPanel recording={recording} />}
-      {status !== 'recording' && (
-        <Thumbnail
-          large
-          url={thumbnailUrl}
-          title={title}
-          progress={getWatchedFraction(recording)}
-        />
-      )}
-      <View style={pageContentStyle}>
-        <View style={styles.heading}>
-          <Text role='heading' variant='title'>{title}</Text>
-          {Boolean(episodeLabel) && <Text>{episodeLabel}</Text>}
-          <Text variant='metadata'>
-            {joinLabels(channelName, airTime, formatLength(recording))}
-          </Text>
-        </View>
-        <InlineMessage message={failureReason} severity={hasFailed ? 'error' : 'warning'} />
-        {!hasFailed && recording.filePath !== '' && <PlayButtons recording={recording} />}
-        {Boolean(description) && <Text variant='secondary'>{description}</Text>}
-        <RecordingDetailsSection recording={recording} />
+    <DetailScrollView header={header}>
+      <View style={styles.heading}>
+        <Text role='heading' variant='title'>{title}</Text>
+        {Boolean(episodeLabel) && <Text>{episodeLabel}</Text>}
+        <Text variant='metadata'>{joinLabels(channelName, airTime, formatLength(recording))}</Text>
       </View>
-    </ScrollView>
+      <InlineMessage message={failureReason} severity={hasFailed ? 'error' : 'warning'} />
+      {!hasFailed && recording.filePath !== '' && <PlayButtons recording={recording} />}
+      {Boolean(description) && <Text variant='secondary'>{description}</Text>}
+      <RecordingDetailsSection recording={recording} />
+    </DetailScrollView>
   )
 }
 

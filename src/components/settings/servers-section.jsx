@@ -13,6 +13,7 @@ import { Text } from '#app/components/common/text.jsx'
 import { joinLabels } from '#app/formatting/labels.js'
 import { paths } from '#app/navigation/paths.js'
 import { selectServers } from '#app/store/servers.js'
+import { COMPACT_MAX_FONT_SCALE } from '#app/styles/metrics.js'
 
 export function ServersSection () {
   const navigate = useNavigate()
@@ -21,7 +22,9 @@ export function ServersSection () {
   const activeMarker = (
     <View style={styles.activeMarker}>
       <Dot size={6} color='success' />
-      <Text variant='metadata' color='success'>Active</Text>
+      <Text variant='metadata' color='success' maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
+        Active
+      </Text>
     </View>
   )
 
