@@ -14,7 +14,8 @@ const SETTINGS_KEY = 'settings'
  *   apiVersion: string | null, isDefault: boolean, lastCast?: LastCast
  * }} MediaCenterHost `apiVersion` is Kodi's application version, such as `20.1`.
  * @typedef {{
- *   file: string, title: string, subtitle?: string, serverId: string, recordingId?: string
+ *   file: string, title: string, subtitle?: string, serverId: string, recordingId?: string,
+ *   wasGrowing: boolean
  * }} LastCast
  * @typedef {{ id: string, serverId: string, uncPrefix: string, replaceWith: string }} ShareMapping
  */
