@@ -11,7 +11,7 @@ export const SERVER_FAILURES = {
   diskFull: 'The recordings disk is full',
   diskSlow: 'The recordings disk was too slow or not reachable',
   fileTooLarge: 'The file reached the largest size that the recordings disk allows',
-  fileMissing: 'The file or its folder was removed while recording',
+  fileMissing: 'The file or its folder was removed, or its disk was disconnected',
   accessDenied: 'The server is not allowed to write to the recordings folder',
   writeFailed: 'The server could not write to the recordings disk'
 }
@@ -25,7 +25,7 @@ const FAILURES_BY_ERROR_CODE = {
   EACCES: SERVER_FAILURES.accessDenied,
   EPERM: SERVER_FAILURES.accessDenied,
   EROFS: SERVER_FAILURES.accessDenied,
-  EEXIST: SERVER_FAILURES.writeFailed
+  ENOTDIR: SERVER_FAILURES.writeFailed
 }
 
 /** A share whose server restarts gives EIO, EHOSTDOWN or ESTALE, for which Node has no name. */

@@ -4,7 +4,6 @@ import path from 'node:path'
 import pLimit from 'p-limit'
 
 import { PACKET_SIZE_BYTES } from '#server/tuners/packet-buffer.js'
-
 import {
   buildFileNames, chooseUnusedFileName, findEquivalentName, getThumbnailPath
 } from './file-names.js'
@@ -65,9 +64,13 @@ export function deleteRecordingFiles (recordingsDirectory, relativePath) {
   })
 }
 
+// A recursive mkdir would report a full or read-only disk as ENOENT, and would recreate the whole
+// path of an unmounted disk on the system disk.
 async function listOrCreateDirectory (directory) {
-  await mkdir(directory, { recursive: true })
-  return readdir(directory)
+  const names = await readdir(directory).catch(ignoreMissingPath)
+  if (names) return names
+  await mkdir(directory)
+  return []
 }
 
 function ignoreMissingPath (error) {
