@@ -13,8 +13,8 @@ import { createRequestValidator } from '#server/http/request-validator.js'
 import { createLiveStreamsRouter } from '#server/live-streams/router.js'
 import { createRecordingsRouter } from '#server/recordings/router.js'
 import { createSchedulesRouter } from '#server/schedules/router.js'
-import { createStatusRouter } from '#server/status/router.js'
 import { rewordScheduleErrors } from '#server/schedules/validation.js'
+import { createStatusRouter } from '#server/status/router.js'
 
 const MAX_BODY_SIZE = '100kb'
 

@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto'
 
 import { ProblemError } from '#server/http/problem.js'
 import { listChannelSources } from '#server/tuners/queries.js'
-
 import { startLiveStream } from './live-stream.js'
 
 // Ended streams are retained so that the app can ask why a stream ended.

@@ -1,7 +1,6 @@
 import { Router } from 'express'
 
 import { ProblemError } from '#server/http/problem.js'
-
 import { extendRecording } from './extend-recording.js'
 import { USER_REASONS } from './gap-reasons.js'
 import { findRecording, listActiveRecordings } from './queries.js'

@@ -1,7 +1,6 @@
 import { isEqual, max } from 'date-fns'
 
 import { willRecord } from '#server/schedules/planner/plan-recordings.js'
-
 import { USER_REASONS } from './gap-reasons.js'
 
 /** Applies the times of `entry` to a session, and ends the session if it is over or cancelled. */

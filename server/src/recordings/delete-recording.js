@@ -1,5 +1,4 @@
 import { ProblemError } from '#server/http/problem.js'
-
 import { deleteRecordingRow, findRecording, isPathReused } from './queries.js'
 import { deleteRecordingFiles } from './recording-files.js'
 import { requireRecording } from './require-recording.js'

@@ -6,7 +6,6 @@ import { Router } from 'express'
 
 import { ProblemError } from '#server/http/problem.js'
 import { UNSEEKABLE_VIDEO_HEADERS } from '#server/tuners/video-headers.js'
-
 import { getThumbnailPath } from './file-names.js'
 import { followFile } from './follow-file.js'
 import { findRecordingByThumbnailToken, findRecordingByVideoToken } from './queries.js'

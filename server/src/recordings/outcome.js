@@ -1,5 +1,4 @@
 import { SOURCE_FAILURES } from '#server/tuners/source-failures.js'
-
 import { isFault } from './gap-reasons.js'
 
 // Tuning takes a few seconds, which a recording without padding always misses.

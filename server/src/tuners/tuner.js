@@ -1,6 +1,6 @@
 import { setTimeout } from 'node:timers/promises'
 
-import { readSource } from './read-source.js'
+import { receiveChannel } from './receive-channel.js'
 
 // Longer than the pause between two HLS segments, which is up to about 10 s.
 const SOURCE_TIMEOUT_MS = 20_000
@@ -27,7 +27,7 @@ export function createTuner ({ channel, tunedAt, logger, timeouts }) {
     let backoffFactor = 1
     while (!signal.aborted) {
       const connectedAtMs = Date.now()
-      const failure = await readSource({
+      const failure = await receiveChannel({
         channel: tuner.channel,
         tunedAt,
         timeoutMs: sourceTimeoutMs,

@@ -3,7 +3,7 @@ import { writeFile } from 'node:fs/promises'
 import path from 'node:path'
 import { test } from 'node:test'
 
-import { readSource } from '#server/tuners/read-source.js'
+import { receiveChannel } from '#server/tuners/receive-channel.js'
 import { SOURCE_FAILURES } from '#server/tuners/source-failures.js'
 import { insertChannel } from '#test/helpers/guide-factories.js'
 import { startHlsSource } from '#test/helpers/hls-source.js'
@@ -24,7 +24,7 @@ async function importChannel (server, streamUrl) {
 
 async function readUntilFailure (channel) {
   let byteCount = 0
-  const { reason } = await readSource({
+  const { reason } = await receiveChannel({
     channel: { requestHeaders: {}, ...channel },
     tunedAt: new Date(),
     timeoutMs: 60_000,

@@ -8,7 +8,7 @@ import { SOURCE_FAILURES } from './source-failures.js'
  * `signal` aborts. Timestamps count from `tunedAt`, so consecutive reads form one seekable file.
  * @returns {Promise<{ reason: string, diagnostics: string[] }>} Never rejects.
  */
-export async function readSource ({ channel, tunedAt, timeoutMs, signal, onPackets }) {
+export async function receiveChannel ({ channel, tunedAt, timeoutMs, signal, onPackets }) {
   const variantIndex = await findBestVariantIndex({ channel, timeoutMs, signal })
 
   function remuxSource ({ isFullProbe }) {
