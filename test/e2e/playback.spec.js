@@ -1,7 +1,6 @@
 import { paths } from '#app/navigation/paths.js'
+import { pressButton } from '#test/fixtures/locators.js'
 import { expect, test } from '#test/fixtures/test.js'
-
-const pressButton = (page, name) => page.getByRole('button', { name }).click()
 
 test('acceptance 3: the player receives the mapped share URL', async ({ page, app, server }) => {
   const recording = await server.addRecording({ relativePath: 'a.ts' })

@@ -35,6 +35,22 @@ test('an added server becomes the only active one', async ({ page, argus }) => {
   await expect(getButton(page, 'Home server')).not.toContainText('Active')
 })
 
+test('a changed address shows the other server', async ({ app, page, server, argus }) => {
+  await server.addRecording({ title: 'Home Movie' })
+  await app.pressBack()
+  await getButton(page, 'Home Movie').waitFor()
+  await getButton(page, 'Settings').click()
+  await getButton(page, 'Home server').click()
+
+  await fillConnection(page, { port: argus.port })
+  await getButton(page, 'Save').click()
+  await expect(getButton(page, 'Home server')).toContainText('ARGUS TV')
+  await app.pressBack()
+
+  await expect(getButton(page, 'Sort: Newest')).toBeVisible()
+  await expect(getButton(page, 'Home Movie')).toBeHidden()
+})
+
 test('a new server that does not answer is not saved', async ({ app, page }) => {
   await addServer(page, { name: 'Attic', host: '127.0.0.1', port: await findClosedPort() })
   await expect(page.getByRole('alert')).toContainText('Server not reachable')

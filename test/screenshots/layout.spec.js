@@ -1,3 +1,4 @@
+import { paths } from '#app/navigation/paths.js'
 import { expect, test } from '#test/fixtures/test.js'
 
 test('landscape', async ({ app, page, saveScreenshot }) => {
@@ -7,6 +8,12 @@ test('landscape', async ({ app, page, saveScreenshot }) => {
   await expect(page.getByRole('heading', { name: 'Active now' })).toBeVisible()
   await saveScreenshot('landscape-tabs')
 
+  await page.getByRole('button', { name: 'The Lighthouse Keepers' }).click()
+  await page.getByRole('button', { name: 'The Long Fog' }).click()
+  await expect(page.getByRole('button', { name: 'Play on phone' })).toBeVisible()
+  await saveScreenshot('landscape-recording')
+
+  await app.pressBack()
   await page.getByRole('button', { name: 'Settings' }).click()
   await saveScreenshot('landscape-settings')
 })
@@ -19,4 +26,17 @@ test('unreadable settings', async ({ app, page, saveScreenshot }) => {
 
   await expect(page.getByRole('heading', { name: 'Could not start' })).toBeVisible()
   await saveScreenshot('startup-failure')
+})
+
+test('a page that throws while rendering', async ({ app, page, saveScreenshot }) => {
+  // React and the router log the caught error, which would fail the test.
+  await page.addInitScript(() => { console.error = () => {} })
+  await page.route('**/api/v1/status', async (route) => {
+    await route.fulfill({ response: await route.fetch(), json: { tuners: null } })
+  })
+
+  await app.open({ path: paths.serverStatus })
+
+  await expect(page.getByRole('heading', { name: 'Something went wrong' })).toBeVisible()
+  await saveScreenshot('crash')
 })

@@ -18,6 +18,11 @@ test('list', async ({ page, app, server, saveScreenshot }) => {
   await page.getByText('No matching recordings').waitFor()
   await saveScreenshot('recordings-no-match')
 
+  server.faults.internalError = true
+  await app.restart()
+  await page.getByText('Could not refresh').waitFor()
+  await saveScreenshot('recordings-refresh-error')
+
   server.faults.droppedConnection = true
   await app.restart()
   await page.getByText('Showing saved data').waitFor()
