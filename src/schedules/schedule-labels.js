@@ -43,5 +43,6 @@ export function describeNextRun ({ type, isActive, nextRunAt }, { airings, timeF
   if (conflict) return { text: `No tuner free ${formatStart(conflict.start)}`, color: 'warning' }
   if (nextRunAt) return { text: `Next: ${formatStart(nextRunAt)}`, color: 'tertiaryText' }
   if (type !== 'once') return { text: 'Nothing new in the guide', color: 'tertiaryText' }
+  if (hasStatus('conflict')) return { text: 'Another airing records', color: 'tertiaryText' }
   return { text: hasStatus('cancelled') ? 'Cancelled' : 'Finished', color: 'tertiaryText' }
 }

@@ -3,7 +3,7 @@ import { RefreshControl } from 'react-native'
 
 import { ApiError } from '#app/api/api-error.js'
 import { paths } from '#app/navigation/paths.js'
-import { buildSchedule } from '#test/helpers/api-factories.js'
+import { buildSchedule, buildUpcomingRecording } from '#test/helpers/api-factories.js'
 import { renderApp } from '#test/helpers/render-app.jsx'
 
 const schedule = buildSchedule({ name: 'Harbour Street' })
@@ -42,4 +42,19 @@ test('a toggle that the server refuses says why and returns to its state', async
 
   expect(await screen.findByText('The server failed')).toBeOnTheScreen()
   expect(screen.getByRole('switch', { name: 'Harbour Street active' })).toBeChecked()
+})
+
+test.each([
+  { replacementProgramId: null, expectedText: /^No tuner free/ },
+  { replacementProgramId: 'repeat', expectedText: 'Another airing records' }
+])('a once schedule in conflict says $expectedText', async (testCase) => {
+  const { replacementProgramId, expectedText } = testCase
+  const once = buildSchedule({ type: 'once', programId: 'film', nextRunAt: null })
+  const airing = buildUpcomingRecording({
+    programId: 'film', scheduleId: 'series', status: 'conflict', replacementProgramId
+  })
+
+  await renderSchedules({ listSchedules: () => [once], listUpcomingRecordings: () => [airing] })
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen()
 })

@@ -6,7 +6,7 @@ import { useChannelsById } from '#app/hooks/use-channels-by-id.js'
 import { useNow } from '#app/hooks/use-now.js'
 import { usePlanChanges } from '#app/hooks/use-plan-changes.js'
 import { useTimeFormat } from '#app/hooks/use-time-format.js'
-import { groupAiringsBySchedule } from '#app/schedules/airings.js'
+import { groupAiringsBySchedule, indexAirings } from '#app/schedules/airings.js'
 import { describeNextRun, formatScheduleChannel } from '#app/schedules/schedule-labels.js'
 import { showToast } from '#app/store/toast.js'
 import { ConflictDialog } from './conflict-dialog.jsx'
@@ -23,6 +23,7 @@ export function ScheduleList ({ schedules, airings, refreshControl, refetchSched
   const now = useNow(CLOCK_INTERVAL_MS)
   const { updateSchedule, conflictPrompt } = usePlanChanges()
   const [scheduleToDelete, setScheduleToDelete] = useState(null)
+  const airingsById = useMemo(() => indexAirings(airings), [airings])
   const airingsByScheduleId = useMemo(() => groupAiringsBySchedule(airings), [airings])
 
   const saveIsActive = useCallback(async (schedule, isActive) => {
@@ -35,7 +36,9 @@ export function ScheduleList ({ schedules, airings, refreshControl, refetchSched
   }, [dispatch, updateSchedule, refetchSchedules])
 
   function renderSchedule ({ item: schedule }) {
-    const scheduleAirings = airingsByScheduleId.get(schedule.id) ?? []
+    // The airing of a `once` schedule can be owned by a series that matches it too.
+    const onceAiring = airingsById.get(schedule.programId)
+    const scheduleAirings = onceAiring ? [onceAiring] : airingsByScheduleId.get(schedule.id) ?? []
     const nextRun = describeNextRun(schedule, { airings: scheduleAirings, timeFormat, now })
     return (
       <ScheduleRow
