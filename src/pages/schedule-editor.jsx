@@ -1,4 +1,4 @@
-import { useState } from 'react'
+import { useMemo, useState } from 'react'
 import { useLocation, useNavigate, useParams } from 'react-router-native'
 
 import { Button } from '#app/components/common/button.jsx'
@@ -9,7 +9,7 @@ import { Page } from '#app/components/layout/page.jsx'
 import { ScheduleForm } from '#app/components/schedules/schedule-form.jsx'
 import { useServerQuery } from '#app/hooks/use-server-query.js'
 import { paths } from '#app/navigation/paths.js'
-import { createDraft } from '#app/schedules/drafts.js'
+import { createCopyDraft, createDraft } from '#app/schedules/drafts.js'
 import { listSchedules } from '#app/store/schedules.js'
 
 /** Edits the schedule in the path, or a new one that starts from `location.state.draft`. */
@@ -23,11 +23,18 @@ export function ScheduleEditorPage () {
     skip: !scheduleId,
     refetchOnMountOrArgChange: true
   })
+  const schedule = query.data?.find(({ id }) => id === scheduleId)
+
+  // If another device deletes the schedule, the form keeps its input and edits a copy.
+  const [lastSchedule, setLastSchedule] = useState(schedule)
+  if (schedule && schedule !== lastSchedule) setLastSchedule(schedule)
+  const copyDraft = useMemo(() => lastSchedule && createCopyDraft(lastSchedule), [lastSchedule])
 
   if (!scheduleId) return <ScheduleForm title='New schedule' schedule={draft} />
-
-  const schedule = query.data?.find(({ id }) => id === scheduleId)
   if (schedule) return <ScheduleForm title='Schedule' schedule={schedule} />
+  if (copyDraft && query.data) {
+    return <ScheduleForm isDeleted title='Schedule' schedule={copyDraft} />
+  }
 
   if (query.error) return <Page title='Schedule'><QueryError query={query} /></Page>
   if (query.isLoading || query.isFetching) return <Page title='Schedule'><SkeletonRows /></Page>

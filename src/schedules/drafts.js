@@ -78,6 +78,14 @@ export function createTitleSearchDraft (text) {
   return createDraft({ name: truncateName(`Titles with “${titleRule}”`), titleRule })
 }
 
+/**
+ * Returns a new schedule with the settings of a stored one.
+ * @param {Schemas['Schedule']} schedule
+ */
+export function createCopyDraft ({ id, lastModified, nextRunAt, readOnlyValues, ...settings }) {
+  return createDraft(settings)
+}
+
 // Cuts by code point, as the server counts, so that no surrogate pair is split.
 function truncateName (text) {
   return [...text].slice(0, MAX_NAME_LENGTH).join('').trim()

@@ -143,6 +143,21 @@ test('an edit on another device is reported, and both survive', async ({ page, a
   expect(await server.client.listSchedules()).toMatchObject([{ name: 'Renamed here', postMin: 30 }])
 })
 
+test('edits survive a deletion on another device', async ({ page, app, server }) => {
+  const schedule = await addSeries(server, 'Chess Open')
+  await app.open({ path: paths.schedule(schedule.id) })
+  await fillFields(page, { Name: 'Renamed here' })
+  await server.client.deleteSchedule({ scheduleId: schedule.id })
+
+  await pressSave(page)
+  await expect(page.getByText('Deleted on another device')).toBeVisible()
+  await pressSave(page)
+
+  await expect(page.getByText('Schedule saved')).toBeVisible()
+  expect(await server.client.listSchedules())
+    .toMatchObject([{ name: 'Renamed here', titleRule: 'Chess Open' }])
+})
+
 test('a keep policy deletes recordings only after a question', async ({ page, app, server }) => {
   const schedule = await addSeries(server, 'Chess Open')
   await server.addRecording({ scheduleId: schedule.id, start: subDays(new Date(), 40) })

@@ -63,6 +63,11 @@ test('stored schedule', async ({ page, app, server, saveScreenshot }) => {
   await page.getByRole('button', { name: 'Save and delete' }).click()
   await page.getByText('Your edits are kept').waitFor()
   await saveScreenshot('schedule-editor-changed-elsewhere')
+
+  await server.client.deleteSchedule({ scheduleId: schedule.id })
+  await page.getByRole('button', { name: 'Save' }).click()
+  await page.getByText('Deleted on another device').waitFor()
+  await saveScreenshot('schedule-editor-deleted-elsewhere')
 })
 
 test.describe('without demo data', () => {

@@ -19,15 +19,18 @@ import { ExpiryDialog } from './expiry-dialog.jsx'
 import { PreviewFooter } from './preview-footer.jsx'
 import { ScheduleFields } from './schedule-fields.jsx'
 
-/** Edits a stored `schedule`, or a draft, which has no `id`. */
-export function ScheduleForm ({ title, schedule }) {
+/** Edits a stored `schedule`, or a draft, which has no `id`. `isDeleted` marks a copied draft. */
+export function ScheduleForm ({ title, schedule, isDeleted = false }) {
   const isOffline = useIsOffline()
   const { canPreviewSchedule } = useCapabilities()
   const { form, wasChangedElsewhere, acknowledgeChange } = useScheduleForm(schedule)
   const { shouldBlock, closePage } = useDiscardGuard(form.formState.isDirty)
   const { save, conflictPrompt, expiryPrompt } =
     useSaveSchedule({ schedule, form, onSaved: closePage })
-  const [isDeleteDialogOpen, setIsDeleteDialogOpen] = useState(false)
+  const [scheduleToDelete, setScheduleToDelete] = useState(null)
+
+  const wasDeletedElsewhere = isDeleted && !scheduleToDelete
+  const isErrorInBanner = wasDeletedElsewhere && save.error?.code === 'not_found'
 
   const saveButton = (
     <HeaderButton
@@ -42,7 +45,16 @@ export function ScheduleForm ({ title, schedule }) {
 
   return (
     <Page title={title} actions={saveButton} footer={footer}>
-      {wasChangedElsewhere && (
+      {wasDeletedElsewhere && (
+        <Banner
+          icon='calendar-remove-outline'
+          title='Deleted on another device'
+          message='Save to add it again, with your edits.'
+          actionLabel='Discard'
+          onAction={closePage}
+        />
+      )}
+      {wasChangedElsewhere && !isDeleted && (
         <Banner
           icon='sync-alert'
           title='Changed on another device'
@@ -51,7 +63,7 @@ export function ScheduleForm ({ title, schedule }) {
           onAction={acknowledgeChange}
         />
       )}
-      <InlineMessage message={save.error?.message} style={styles.error} />
+      {!isErrorInBanner && <InlineMessage message={save.error?.message} style={styles.error} />}
       <ScheduleFields schedule={schedule} form={form}>
         {Boolean(schedule.id) && (
           <Button
@@ -60,7 +72,7 @@ export function ScheduleForm ({ title, schedule }) {
             icon='trash-can-outline'
             label='Delete schedule'
             disabled={isOffline}
-            onPress={() => setIsDeleteDialogOpen(true)}
+            onPress={() => setScheduleToDelete(schedule)}
           />
         )}
       </ScheduleFields>
@@ -68,11 +80,11 @@ export function ScheduleForm ({ title, schedule }) {
       <ExpiryDialog prompt={expiryPrompt} />
       <ConflictDialog prompt={conflictPrompt} />
       <DiscardChangesDialog shouldBlock={shouldBlock} />
-      {isDeleteDialogOpen && (
+      {scheduleToDelete && (
         <DeleteScheduleDialog
-          schedule={schedule}
+          schedule={scheduleToDelete}
           onDeleted={closePage}
-          onDismiss={() => setIsDeleteDialogOpen(false)}
+          onDismiss={() => setScheduleToDelete(null)}
         />
       )}
     </Page>
