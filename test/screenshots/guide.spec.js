@@ -1,8 +1,8 @@
 import { paths } from '#app/navigation/paths.js'
 import { scrollGuide, waitForGuide } from '#test/fixtures/guide.js'
+import { pressButton } from '#test/fixtures/locators.js'
 import { test } from '#test/fixtures/test.js'
 
-const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click()
 const selectDay = (page, dayIndex) => page.getByRole('radio').nth(dayIndex).click()
 
 test('grid', async ({ page, app, server, saveScreenshot }) => {

@@ -5,12 +5,14 @@ import { useTheme } from 'react-native-paper'
 import { Text } from '#app/components/common/text.jsx'
 import { Touchable } from '#app/components/common/touchable.jsx'
 import { formatDay } from '#app/formatting/days.js'
-import { COMPACT_MAX_FONT_SCALE } from '#app/styles/metrics.js'
+import { useIsLandscape } from '#app/hooks/use-is-landscape.js'
+import { COMPACT_MAX_FONT_SCALE, spacing } from '#app/styles/metrics.js'
 import { CHANNEL_COLUMN_WIDTH } from './grid-styles.js'
 
 /** `days` are those of the timeline, so the first is today. */
 export function DayStrip ({ days, selectedDay, onSelect }) {
   const { colors } = useTheme()
+  const isLandscape = useIsLandscape()
   const [today] = days
 
   function renderDay (day) {
@@ -24,7 +26,8 @@ export function DayStrip ({ days, selectedDay, onSelect }) {
         onPress={() => onSelect(day)}
         style={[
           styles.day,
-          day === today ? styles.today : styles.laterDay,
+          isLandscape && styles.singleLineDay,
+          day === today && !isLandscape ? styles.columnWidth : styles.equalWidth,
           isSelected && { backgroundColor: colors.selected }
         ]}
       >
@@ -56,6 +59,7 @@ export function DayStrip ({ days, selectedDay, onSelect }) {
 const styles = StyleSheet.create({
   strip: { flexDirection: 'row', borderBottomWidth: 1 },
   day: { minHeight: 52, alignItems: 'center', justifyContent: 'center' },
-  today: { width: CHANNEL_COLUMN_WIDTH, flexShrink: 1 },
-  laterDay: { flexGrow: 1, flexBasis: 44 }
+  singleLineDay: { minHeight: 44, flexDirection: 'row', gap: spacing.xs },
+  columnWidth: { width: CHANNEL_COLUMN_WIDTH, flexShrink: 1 },
+  equalWidth: { flexGrow: 1, flexBasis: 44 }
 })

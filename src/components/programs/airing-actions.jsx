@@ -42,5 +42,5 @@ export function AiringActions ({ airing, airingsById, isRecording, planChanges }
 }
 
 const styles = StyleSheet.create({
-  actions: { gap: spacing.sm, paddingBottom: spacing.sm }
+  actions: { gap: spacing.sm, paddingTop: spacing.xs, paddingBottom: spacing.sm }
 })

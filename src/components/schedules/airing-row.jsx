@@ -5,7 +5,7 @@ import { ListRow } from '#app/components/common/list-row.jsx'
 import { Text } from '#app/components/common/text.jsx'
 import { formatEpisodeLabel, joinLabels } from '#app/formatting/labels.js'
 import { useTimeFormat } from '#app/hooks/use-time-format.js'
-import { spacing } from '#app/styles/metrics.js'
+import { COMPACT_MAX_FONT_SCALE, spacing } from '#app/styles/metrics.js'
 import { AiringStatus } from './airing-status.jsx'
 
 export function AiringRow ({ airing, airingsById, channel, onPress }) {
@@ -19,7 +19,9 @@ export function AiringRow ({ airing, airingsById, channel, onPress }) {
     >
       <View style={styles.titleLine}>
         <Text numberOfLines={2} style={styles.title}>{airing.title}</Text>
-        <Text variant='secondary'>{formatTime(airing.start)}</Text>
+        <Text variant='secondary' maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
+          {formatTime(airing.start)}
+        </Text>
       </View>
       <Text variant='metadata' numberOfLines={1}>
         {joinLabels(channel?.displayName, formatEpisodeLabel(airing))}

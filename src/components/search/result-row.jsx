@@ -9,7 +9,7 @@ import { foldText } from '#app/formatting/fold-text.js'
 import { formatEpisodeNumber, joinLabels } from '#app/formatting/labels.js'
 import { useOpenProgram } from '#app/hooks/use-open-program.js'
 import { useTimeFormat } from '#app/hooks/use-time-format.js'
-import { spacing } from '#app/styles/metrics.js'
+import { COMPACT_MAX_FONT_SCALE, spacing } from '#app/styles/metrics.js'
 import { EmphasizedMatch } from './emphasized-match.jsx'
 
 export function ResultRow ({ program, channel, mark, isOnNow, searchText }) {
@@ -32,7 +32,9 @@ export function ResultRow ({ program, channel, mark, isOnNow, searchText }) {
       trailing={
         <View style={styles.trailing}>
           <ProgramMark mark={mark} />
-          <Text variant='secondary'>{formatTime(program.start)}</Text>
+          <Text variant='secondary' maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
+            {formatTime(program.start)}
+          </Text>
         </View>
       }
       onPress={() => openProgram(program)}
