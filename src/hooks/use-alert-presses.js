@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent } from 'react'
 import { useDispatch, useSelector } from 'react-redux'
-import { useNavigate } from 'react-router-native'
+import { useLocation, useNavigate } from 'react-router-native'
 
 import { selectServers } from '#app/store/servers.js'
 import { showToast } from '#app/store/toast.js'
@@ -14,6 +14,7 @@ export function useAlertPresses () {
   const { notifications } = useDeviceAdapters()
   const dispatch = useDispatch()
   const navigate = useNavigate()
+  const { pathname } = useLocation()
   const servers = useSelector(selectServers)
 
   const handlePress = useEffectEvent(({ path, serverId }) => {
@@ -23,7 +24,7 @@ export function useAlertPresses () {
     } else if (!server.isActive) {
       dispatch(showToast(`That alert is from ${server.name}. Switch to it in Settings.`))
     } else {
-      navigate(path)
+      navigate(path, { replace: path === pathname })
     }
   })
 

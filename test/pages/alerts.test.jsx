@@ -108,6 +108,16 @@ describe('a press on an alert', () => {
     expect(getPathname()).toBe(paths.schedule('7'))
   })
 
+  test('does not stack its page a second time', async () => {
+    const alert = { path: paths.schedule('7'), serverId: 'home' }
+    const { deviceAdapters, pressBack, getPathname } = await pressAlert(alert)
+    await act(async () => deviceAdapters.notifications.pressNotification(alert))
+
+    await pressBack()
+
+    expect(getPathname()).toBe(paths.recordings)
+  })
+
   test.each([
     { state: 'inactive', serverId: 'attic', expected: /That alert is from Attic/ },
     { state: 'deleted', serverId: 'cellar', expected: /no longer saved/ }
