@@ -37,7 +37,7 @@ export function TunedPanel ({ session, channelName, program, style }) {
   )
 
   return (
-    <LivePanel style={[styles.panel, style]}>
+    <LivePanel bordered style={[styles.panel, style]}>
       <ScrollView contentContainerStyle={styles.content}>
         <View aria-live='polite' style={styles.summary}>
           <LiveHeading
@@ -60,7 +60,8 @@ export function TunedPanel ({ session, channelName, program, style }) {
 }
 
 const styles = StyleSheet.create({
-  panel: { paddingHorizontal: 0, paddingVertical: 0 },
+  // The remaining borders separate the panel from a dark list and from the now-playing bar.
+  panel: { paddingHorizontal: 0, paddingVertical: 0, borderLeftWidth: 0, borderRightWidth: 0 },
   content: {
     flexGrow: 1,
     justifyContent: 'space-between',
