@@ -1,4 +1,4 @@
-import { minutesToMilliseconds, subMinutes } from 'date-fns'
+import { minutesToMilliseconds } from 'date-fns'
 
 import { paths } from '#app/navigation/paths.js'
 import { readAlertState } from '#app/storage/alert-state.js'
@@ -25,17 +25,11 @@ async function advanceToNextPoll (page) {
   await expect.poll(() => readLastPollAt(page)).not.toBe(previousPollAt)
 }
 
-async function startRecording ({ addPrograms, client }, title) {
-  const [program] = await addPrograms([{ title, start: subMinutes(new Date(), 1) }])
-  await client.createSchedule({ schedule: { name: title, type: 'once', programId: program.id } })
-  await expect.poll(client.listActiveRecordings).toHaveLength(1)
-}
-
 test('acceptance 9: a recording that starts gives one alert', async ({ page, app, server }) => {
   await app.open({ path: paths.settings })
   await page.getByRole('switch', { name: 'Recording starts' }).click()
   await waitForBaseline(page)
-  await startRecording(server, 'Tide Tables')
+  await server.startRecording({ title: 'Tide Tables' })
   const expected = [{ title: 'Recording started', body: 'Tide Tables on North One' }]
 
   await advanceToNextPoll(page)

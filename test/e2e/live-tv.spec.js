@@ -2,20 +2,12 @@ import { addMinutes } from 'date-fns'
 
 import { paths } from '#app/navigation/paths.js'
 import { pressChannel, tuneChannel, waitUntilLive } from '#test/fixtures/live-tv.js'
+import { getButton } from '#test/fixtures/locators.js'
 import { expect, test } from '#test/fixtures/test.js'
-
-const getButton = (scope, name) => scope.getByRole('button', { name, exact: true })
 
 async function listTunedChannels ({ client }) {
   const { tuners } = await client.getStatus()
   return tuners.map(({ channelName }) => channelName)
-}
-
-async function recordOnArena (server) {
-  const programs = [{ title: 'Cup Final', channelKey: 'arena', start: new Date() }]
-  const [{ id: programId }] = await server.addPrograms(programs)
-  await server.client.createSchedule({ schedule: { name: 'Cup', type: 'once', programId } })
-  await expect.poll(() => listTunedChannels(server)).toEqual(['Arena'])
 }
 
 test.use({ tunerCount: 1 })
@@ -73,7 +65,7 @@ test('a channel without a signal can be tuned again', async ({ page, app, tuner 
 test('without a free tuner, one tap tunes the channel being recorded', async ({
   page, app, server
 }) => {
-  await recordOnArena(server)
+  await server.startRecording({ title: 'Cup Final', channelKey: 'arena' })
   await app.open({ path: paths.liveTv })
   await pressChannel(page, 'Terra')
 
@@ -143,7 +135,7 @@ test.describe('with a tuned channel', () => {
   })
 
   test('the app says that a recording took the tuner', async ({ page, server }) => {
-    await recordOnArena(server)
+    await server.startRecording({ title: 'Cup Final', channelKey: 'arena' })
 
     await expect(page.getByRole('alert')).toContainText('A recording needed the tuner')
   })
