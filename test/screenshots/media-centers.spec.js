@@ -1,9 +1,8 @@
 import { paths } from '#app/navigation/paths.js'
-import { test } from '#test/fixtures/test.js'
+import { pressButton } from '#test/fixtures/locators.js'
+import { expect, test } from '#test/fixtures/test.js'
 
 test.use({ hasDemoData: false })
-
-const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click()
 
 test('media center editor', async ({ page, app, secondKodi, saveScreenshot }) => {
   await app.open({ path: paths.settings, mediaCenterCount: 2 })
@@ -31,13 +30,17 @@ test('cast', async ({ page, app, server, kodi, saveScreenshot }) => {
   await pressButton(page, 'Play on media center')
   await saveScreenshot('cast-picker')
 
-  let releaseRequests
-  const requestsReleased = new Promise((resolve) => { releaseRequests = resolve })
-  await page.route('**/jsonrpc', (route) => requestsReleased.then(() => route.fallback()))
+  // Only `Player.Open` has a timeout long enough to stay pending during a screenshot.
+  let openRoute
+  await page.route('**/jsonrpc', (route, request) => {
+    if (request.postDataJSON().method !== 'Player.Open') return route.fallback()
+    openRoute = route
+  })
   await page.getByRole('menuitem', { name: 'Living room' }).click()
+  await expect.poll(() => openRoute !== undefined).toBe(true)
   await saveScreenshot('cast-starting')
 
-  releaseRequests()
+  await openRoute.fallback()
   await page.getByText('could not play').waitFor()
   await saveScreenshot('cast-failed')
 })

@@ -1,9 +1,8 @@
 import { paths } from '#app/navigation/paths.js'
+import { pressButton, waitForText } from '#test/fixtures/locators.js'
 import { expect, test } from '#test/fixtures/test.js'
 
 test.use({ hasDemoData: false })
-
-const waitForText = (page, text) => page.getByRole('main').getByText(text).first().waitFor()
 
 async function playRecording ({ server, kodi }) {
   const episode = { episodeTitle: 'The Long Fog', seasonNumber: 2, episodeNumber: 5 }
@@ -17,14 +16,14 @@ test('remote while playing', async ({ page, app, server, kodi, saveScreenshot })
   await waitForText(page, 'The Long Fog')
   await saveScreenshot('remote-playing')
 
-  await page.getByRole('button', { name: 'Subtitles and audio' }).click()
+  await pressButton(page, 'Subtitles and audio')
   await page.getByRole('radio', { name: 'Off' }).waitFor()
   await saveScreenshot('remote-tracks')
-  await page.getByRole('button', { name: 'Close' }).click()
+  await pressButton(page, 'Close')
 
-  await page.getByRole('button', { name: 'Media center: Living room' }).click()
+  await pressButton(page, 'Media center: Living room')
   await saveScreenshot('remote-media-center-picker')
-  await page.getByRole('button', { name: 'Close' }).click()
+  await pressButton(page, 'Close')
 
   await app.openTab('Recordings')
   await waitForText(page, 'The Lighthouse Keepers')
@@ -66,11 +65,11 @@ test('remote without playback', async ({ page, app, kodi, saveScreenshot }) => {
   await saveScreenshot('remote-idle')
 
   kodi.openKeyboard()
-  await page.getByRole('button', { name: 'Type on the TV' }).click()
+  await pressButton(page, 'Type on the TV')
   await page.getByRole('textbox').fill('lighthouse')
   await page.getByText('Kodi is waiting for text.').waitFor()
   await saveScreenshot('remote-text-entry')
-  await page.getByRole('button', { name: 'Cancel' }).click()
+  await pressButton(page, 'Cancel')
 
   kodi.switches.isConnectionDropped = true
   await waitForText(page, 'Trying again in')
@@ -81,9 +80,21 @@ test('remote without playback', async ({ page, app, kodi, saveScreenshot }) => {
   await saveScreenshot('remote-old-version')
 
   Object.assign(kodi.switches, { isLoginRejected: true, version: 20 })
-  await page.getByRole('button', { name: 'Try again' }).click()
+  await pressButton(page, 'Try again')
   await waitForText(page, 'Wrong username or password')
   await saveScreenshot('remote-wrong-password')
+})
+
+test('remote while connecting', async ({ page, app, saveScreenshot }) => {
+  await app.open({ path: paths.remote, mediaCenterCount: 2 })
+  // A pending request would time out after 5 s. A pending password read does not.
+  await page.evaluate(() => {
+    window.standIns.secureStorage.getPassword = () => new Promise(() => {})
+  })
+  await pressButton(page, 'Media center: Living room')
+  await page.getByRole('menuitem', { name: 'Bedroom' }).click()
+  await waitForText(page, 'Connecting')
+  await saveScreenshot('remote-connecting')
 })
 
 test('remote without a media center', async ({ page, app, saveScreenshot }) => {

@@ -22,7 +22,7 @@ export function ConnectionSummary () {
 
   return (
     <>
-      <LiveHeading title={mediaCenter.name} hasDot={false} />
+      <LiveHeading title={mediaCenter.name} hasDot={!isConnected && !error} />
       <View accessible role='status' aria-live='polite' style={styles.summary}>
         <Text variant='title'>{title}</Text>
         <Text variant='secondary'>{message}</Text>
