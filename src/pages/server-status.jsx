@@ -13,11 +13,11 @@ import { usePollingInterval } from '#app/hooks/use-polling-interval.js'
 import { useServerQuery } from '#app/hooks/use-server-query.js'
 import { getStatus } from '#app/store/status.js'
 
-const POLLING_INTERVAL_MS = 3000
+const POLL_INTERVAL_MS = 3000
 
 export function ServerStatusPage () {
   const { canRefreshGuide } = useCapabilities()
-  const pollingInterval = usePollingInterval(POLLING_INTERVAL_MS)
+  const pollingInterval = usePollingInterval(POLL_INTERVAL_MS)
   const statusQuery = useServerQuery(getStatus, undefined, { pollingInterval })
   const guide = statusQuery.data?.guide
   const refreshControl = <RefreshControl onRefresh={() => statusQuery.refetch()} />

@@ -4,14 +4,10 @@ import { useDispatch, useSelector } from 'react-redux'
 import { useParams } from 'react-router-native'
 
 import { Button } from '#app/components/common/button.jsx'
-import { DiscardChangesDialog } from '#app/components/common/discard-changes-dialog.jsx'
-import { FormScrollView } from '#app/components/common/form-scroll-view.jsx'
 import { FormTextField } from '#app/components/common/form-text-field.jsx'
-import { HeaderButton } from '#app/components/layout/header-button.jsx'
-import { Page } from '#app/components/layout/page.jsx'
 import { DeleteFooter } from '#app/components/settings/delete-footer.jsx'
+import { EditorPage } from '#app/components/settings/editor-page.jsx'
 import { MappingExampleSection } from '#app/components/settings/mapping-example-section.jsx'
-import { SaveError } from '#app/components/settings/save-error.jsx'
 import { useDiscardGuard } from '#app/hooks/use-discard-guard.js'
 import { useFormAction } from '#app/hooks/use-form-action.js'
 import { useServerQuery } from '#app/hooks/use-server-query.js'
@@ -56,9 +52,6 @@ export function ShareMappingEditorPage () {
     closePage()
   }
 
-  const saveButton = (
-    <HeaderButton label='Save' loading={saving.isPending} onPress={saving.handleSubmit} />
-  )
   const deleteFooter = mapping && (
     <DeleteFooter
       label='Delete mapping'
@@ -68,43 +61,39 @@ export function ShareMappingEditorPage () {
   )
 
   return (
-    <Page
+    <EditorPage
       title={shareMappingId ? 'Share mapping' : 'New mapping'}
-      actions={saveButton}
+      saving={saving}
+      shouldBlock={shouldBlock}
       footer={deleteFooter}
-      hasConnectionBanner={false}
     >
-      <FormScrollView>
-        <SaveError error={saving.error} />
-        <FormTextField
-          control={form.control}
-          name='uncPrefix'
-          label='Path on the server'
-          hint={String.raw`How its file paths start, such as \\nas\tv`}
-          autoCapitalize='none'
-          enterKeyHint='next'
-          submitBehavior='submit'
-          onSubmitEditing={() => form.setFocus('replaceWith')}
+      <FormTextField
+        control={form.control}
+        name='uncPrefix'
+        label='Path on the server'
+        hint={String.raw`How its file paths start, such as \\nas\tv`}
+        autoCapitalize='none'
+        enterKeyHint='next'
+        submitBehavior='submit'
+        onSubmitEditing={() => form.setFocus('replaceWith')}
+      />
+      <FormTextField
+        control={form.control}
+        name='replaceWith'
+        label='Replace with'
+        hint='What players open, such as smb://10.0.0.5/tv'
+        autoCapitalize='none'
+        inputMode='url'
+        onSubmitEditing={saving.handleSubmit}
+      />
+      {suggestion && (
+        <Button
+          icon='auto-fix'
+          label='Fill in from a recording'
+          onPress={() => form.reset(suggestion, { keepDefaultValues: true })}
         />
-        <FormTextField
-          control={form.control}
-          name='replaceWith'
-          label='Replace with'
-          hint='What players open, such as smb://10.0.0.5/tv'
-          autoCapitalize='none'
-          inputMode='url'
-          onSubmitEditing={saving.handleSubmit}
-        />
-        {suggestion && (
-          <Button
-            icon='auto-fix'
-            label='Fill in from a recording'
-            onPress={() => form.reset(suggestion, { keepDefaultValues: true })}
-          />
-        )}
-        <MappingExampleSection mapping={schema.safeParse(values).data} filePaths={filePaths} />
-      </FormScrollView>
-      <DiscardChangesDialog shouldBlock={shouldBlock} />
-    </Page>
+      )}
+      <MappingExampleSection mapping={schema.safeParse(values).data} filePaths={filePaths} />
+    </EditorPage>
   )
 }

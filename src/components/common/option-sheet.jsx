@@ -3,8 +3,8 @@ import { FlatList, StyleSheet } from 'react-native'
 
 import { foldText } from '#app/formatting/fold-text.js'
 import { PAGE_MARGIN, spacing } from '#app/styles/metrics.js'
-import { Icon } from './icon.jsx'
 import { ListRow } from './list-row.jsx'
+import { OptionRow } from './option-row.jsx'
 import { Sheet } from './sheet.jsx'
 import { TextInput } from './text-input.jsx'
 
@@ -35,14 +35,11 @@ export function OptionSheet ({
   function renderOption ({ item: option }) {
     const isSelected = option.value === value
     return (
-      <ListRow
+      <OptionRow
         role='menuitem'
         aria-selected={isSelected}
-        title={option.label}
-        titleVariant={isSelected ? 'heading' : 'body'}
-        subtitle={option.description}
-        leading={option.leading}
-        trailing={isSelected && <Icon name='check' size={20} color='text' />}
+        option={option}
+        isSelected={isSelected}
         onPress={() => selectOption(option)}
       />
     )

@@ -1,6 +1,8 @@
 import { StyleSheet, View } from 'react-native'
 import { ProgressBar as PaperProgressBar, useTheme } from 'react-native-paper'
 
+import { clamp } from '#app/utils/clamp.js'
+
 // An animated bar would lag behind a dragged seek thumb and slide in each recycled list row.
 const THEME_WITHOUT_ANIMATION = { animation: { scale: 0 } }
 
@@ -9,7 +11,7 @@ export function ProgressBar ({
   progress, label, height = 4, color = 'accent', trackColor = 'divider', style
 }) {
   const { colors, shadows, isLive } = useTheme()
-  const fraction = Math.min(Math.max(progress || 0, 0), 1)
+  const fraction = clamp(progress || 0, 0, 1)
   const glowStyle = { width: `${fraction * 100}%`, boxShadow: shadows.glow }
 
   return (

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native'
 import { useTheme } from 'react-native-paper'
 
 import { PAGE_MARGIN, spacing } from '#app/styles/metrics.js'
+import { SkeletonBlock } from './skeleton-block.jsx'
 
 const TITLE_WIDTHS_PERCENT = [76, 62, 84, 54, 70, 80, 58, 72]
 
@@ -13,16 +14,15 @@ const PICTURE_SIZES = {
 /** Placeholder rows for a list that is loading. `picture` is `thumbnail`, `logo` or absent. */
 export function SkeletonRows ({ picture }) {
   const { colors } = useTheme()
-  const fillStyle = { backgroundColor: colors.divider }
 
   return (
     <View accessible role='progressbar' aria-label='Loading' style={styles.list}>
       {TITLE_WIDTHS_PERCENT.map((widthPercent) => (
         <View key={widthPercent} style={[styles.row, { borderColor: colors.divider }]}>
-          {picture && <View style={[PICTURE_SIZES[picture], fillStyle]} />}
+          {picture && <SkeletonBlock {...PICTURE_SIZES[picture]} />}
           <View style={styles.lines}>
-            <View style={[{ width: `${widthPercent}%`, height: 12 }, fillStyle]} />
-            <View style={[{ width: `${widthPercent - 26}%`, height: 10 }, fillStyle]} />
+            <SkeletonBlock width={`${widthPercent}%`} height={12} />
+            <SkeletonBlock width={`${widthPercent - 26}%`} height={10} />
           </View>
         </View>
       ))}

@@ -2,6 +2,7 @@ import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useTheme } from 'react-native-paper'
 
+import { SkeletonBlock } from '#app/components/common/skeleton-block.jsx'
 import { Text } from '#app/components/common/text.jsx'
 import { COMPACT_MAX_FONT_SCALE, spacing } from '#app/styles/metrics.js'
 import { CellLabel } from './cell-label.jsx'
@@ -12,12 +13,11 @@ const MIN_LABEL_WIDTH = 80
 /** A part of a row without a program. `type` is the reason. */
 export const FillerCell = memo(function FillerCell ({ type, left, width, channelName, scrollX }) {
   const { colors } = useTheme()
-  const barStyle = { backgroundColor: colors.divider }
 
   const skeleton = (
     <View accessible role='progressbar' aria-label={`Loading ${channelName}`} style={styles.bars}>
-      <View style={[styles.titleBar, barStyle]} />
-      <View style={[styles.timeBar, barStyle]} />
+      <SkeletonBlock width={168} height={12} />
+      <SkeletonBlock width={80} height={10} />
     </View>
   )
   const message = (
@@ -43,7 +43,5 @@ function getMessage (type, channelName) {
 }
 
 const styles = StyleSheet.create({
-  bars: { gap: spacing.sm },
-  titleBar: { width: 168, height: 12 },
-  timeBar: { width: 80, height: 10 }
+  bars: { gap: spacing.sm }
 })

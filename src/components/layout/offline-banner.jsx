@@ -8,12 +8,12 @@ import { selectActiveServer } from '#app/store/servers.js'
 import { showToast } from '#app/store/toast.js'
 import { Banner } from './banner.jsx'
 
-const AGE_UPDATE_INTERVAL_MS = 30_000
+const CLOCK_INTERVAL_MS = 30_000
 
 export function OfflineBanner () {
   const dispatch = useDispatch()
   const lastOkAt = useSelector((state) => selectActiveServer(state)?.lastOkAt)
-  const now = useNow(AGE_UPDATE_INTERVAL_MS)
+  const now = useNow(CLOCK_INTERVAL_MS)
 
   const retry = useAsyncAction(() =>
     dispatch(callActiveServer((client) => client.pingServer()))

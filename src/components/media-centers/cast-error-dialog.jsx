@@ -6,7 +6,7 @@ import { InlineMessage } from '#app/components/common/inline-message.jsx'
 import { Text } from '#app/components/common/text.jsx'
 import { paths } from '#app/navigation/paths.js'
 
-const REMEDIES = {
+const ADVICE_BY_ERROR_CODE = {
   playback_failed: 'Check that the file exists and that Kodi can reach this address. ' +
     'For a share with a login, open it once in Kodi and save the password there.',
   unauthorized: 'Enter the login from Kodi’s Settings > Services > Control.',
@@ -34,7 +34,7 @@ export function CastErrorDialog ({ error, mediaCenter, onDismiss }) {
   return (
     <Dialog visible title='Not playing' actions={actions} onDismiss={onDismiss}>
       <InlineMessage message={error.message} />
-      <Text variant='secondary'>{REMEDIES[error.code]}</Text>
+      <Text variant='secondary'>{ADVICE_BY_ERROR_CODE[error.code]}</Text>
     </Dialog>
   )
 }

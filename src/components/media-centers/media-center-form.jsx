@@ -4,23 +4,15 @@ import { useDispatch } from 'react-redux'
 
 import { createKodiClient } from '#app/api/kodi/client.js'
 import { formatVersion } from '#app/api/kodi/version.js'
-import { Button } from '#app/components/common/button.jsx'
-import { DiscardChangesDialog } from '#app/components/common/discard-changes-dialog.jsx'
-import { FormScrollView } from '#app/components/common/form-scroll-view.jsx'
 import { FormTextField } from '#app/components/common/form-text-field.jsx'
-import { InlineMessage } from '#app/components/common/inline-message.jsx'
-import { Section } from '#app/components/common/section.jsx'
-import { HeaderButton } from '#app/components/layout/header-button.jsx'
-import { Page } from '#app/components/layout/page.jsx'
-import { ConnectionFields } from '#app/components/settings/connection-fields.jsx'
+import { ConnectionSection } from '#app/components/settings/connection-section.jsx'
 import { DeleteFooter } from '#app/components/settings/delete-footer.jsx'
-import { SaveError } from '#app/components/settings/save-error.jsx'
+import { EditorPage } from '#app/components/settings/editor-page.jsx'
 import { useDiscardGuard } from '#app/hooks/use-discard-guard.js'
 import { useFormAction } from '#app/hooks/use-form-action.js'
 import { getMediaCenterFormValues, mediaCenterSchema } from '#app/settings/media-center-schema.js'
 import { deleteMediaCenter, saveMediaCenter } from '#app/store/media-centers.js'
 import { showToast } from '#app/store/toast.js'
-import { spacing } from '#app/styles/metrics.js'
 import { DefaultSection } from './default-section.jsx'
 import { KodiSetupSection } from './kodi-setup-section.jsx'
 
@@ -35,11 +27,11 @@ export function MediaCenterForm ({ mediaCenter }) {
     defaultValues: getMediaCenterFormValues(mediaCenter)
   })
   const { shouldBlock, closePage } = useDiscardGuard(form.formState.isDirty)
-  const testing = useFormAction(form, requestVersion)
+  const connectionTest = useFormAction(form, requestVersion)
 
   const saving = useFormAction(form, async (fields) => {
     const isSameAddress = fields.host === mediaCenter?.host && fields.port === mediaCenter.port
-    const apiVersion = testing.result ?? (isSameAddress ? mediaCenter.apiVersion : null)
+    const apiVersion = connectionTest.result ?? (isSameAddress ? mediaCenter.apiVersion : null)
     await dispatch(saveMediaCenter({ ...fields, id: mediaCenter?.id, apiVersion }))
     dispatch(showToast(`Saved ${fields.name}`))
     closePage()
@@ -51,9 +43,6 @@ export function MediaCenterForm ({ mediaCenter }) {
     closePage()
   }
 
-  const saveButton = (
-    <HeaderButton label='Save' loading={saving.isPending} onPress={saving.handleSubmit} />
-  )
   const deleteFooter = mediaCenter && (
     <DeleteFooter
       label='Delete media center'
@@ -63,35 +52,22 @@ export function MediaCenterForm ({ mediaCenter }) {
   )
 
   return (
-    <Page
+    <EditorPage
       title='Media center'
-      actions={saveButton}
+      saving={saving}
+      shouldBlock={shouldBlock}
       footer={deleteFooter}
-      hasConnectionBanner={false}
     >
-      <FormScrollView>
-        <SaveError error={saving.error} />
-        <FormTextField control={form.control} name='name' label='Name' placeholder='Same as host' />
-        <Section title='Connection' gap={spacing.md}>
-          <ConnectionFields
-            form={form}
-            connectionError={testing.error}
-            onSubmit={testing.handleSubmit}
-          />
-          {mediaCenter && mediaCenter.password === undefined && (
-            <InlineMessage severity='warning' message='The saved password cannot be read.' />
-          )}
-          <Button label='Test' loading={testing.isPending} onPress={testing.handleSubmit} />
-          <InlineMessage
-            severity='success'
-            message={testing.result && `Connected to Kodi ${testing.result}`}
-          />
-        </Section>
-        <DefaultSection control={form.control} mediaCenterId={mediaCenter?.id} />
-        <KodiSetupSection />
-      </FormScrollView>
-      <DiscardChangesDialog shouldBlock={shouldBlock} />
-    </Page>
+      <FormTextField control={form.control} name='name' label='Name' placeholder='Same as host' />
+      <ConnectionSection
+        form={form}
+        connectionTest={connectionTest}
+        successMessage={connectionTest.result && `Connected to Kodi ${connectionTest.result}`}
+        isPasswordUnreadable={mediaCenter && mediaCenter.password === undefined}
+      />
+      <DefaultSection control={form.control} mediaCenterId={mediaCenter?.id} />
+      <KodiSetupSection />
+    </EditorPage>
   )
 }
 

@@ -1,19 +1,16 @@
 import { StyleSheet, View } from 'react-native'
-import { useTheme } from 'react-native-paper'
+
+import { SkeletonBlock } from '#app/components/common/skeleton-block.jsx'
 
 export function DescriptionSkeleton () {
-  const { colors } = useTheme()
-  const lineStyle = [styles.line, { backgroundColor: colors.divider }]
-
   return (
-    <View accessible role='progressbar' aria-label='Loading the description'>
-      <View style={lineStyle} />
-      <View style={[lineStyle, styles.lastLine]} />
+    <View accessible role='progressbar' aria-label='Loading the description' style={styles.lines}>
+      <SkeletonBlock height={10} />
+      <SkeletonBlock width='60%' height={10} />
     </View>
   )
 }
 
 const styles = StyleSheet.create({
-  line: { height: 10, marginVertical: 5 },
-  lastLine: { width: '60%' }
+  lines: { gap: 10, paddingVertical: 5 }
 })

@@ -2,11 +2,12 @@ import { StyleSheet, View } from 'react-native'
 
 import { Badge } from '#app/components/common/badge.jsx'
 import { ChannelLogo } from '#app/components/common/channel-logo.jsx'
+import { DetailHeading } from '#app/components/common/detail-heading.jsx'
 import { DetailScrollView } from '#app/components/common/detail-scroll-view.jsx'
 import { Text } from '#app/components/common/text.jsx'
 import { Thumbnail } from '#app/components/common/thumbnail.jsx'
 import { formatDay } from '#app/formatting/days.js'
-import { formatEpisodeLabel, joinLabels } from '#app/formatting/labels.js'
+import { joinLabels } from '#app/formatting/labels.js'
 import { formatTiming } from '#app/guide/program-labels.js'
 import { getProgramPhase } from '#app/guide/program-state.js'
 import { useChannelsById } from '#app/hooks/use-channels-by-id.js'
@@ -22,7 +23,6 @@ export function ProgramOverview ({ program, isLoading, now, children }) {
   const isLandscape = useIsLandscape()
   const channel = useChannelsById().get(program.channelId)
   const { title, description, category, imageUrl } = program
-  const episodeLabel = formatEpisodeLabel(program)
   const isOnNow = getProgramPhase(program, now) === 'current'
 
   const image = Boolean(imageUrl) && <Thumbnail large url={imageUrl} title={title} />
@@ -32,10 +32,7 @@ export function ProgramOverview ({ program, isLoading, now, children }) {
 
   return (
     <DetailScrollView header={header}>
-      <View style={styles.heading}>
-        <Text role='heading' variant='title'>{title}</Text>
-        {Boolean(episodeLabel) && <Text>{episodeLabel}</Text>}
-      </View>
+      <DetailHeading item={program} />
       <View style={styles.broadcast}>
         <ChannelLogo channel={channel} />
         <View style={styles.broadcastLines}>
@@ -57,7 +54,6 @@ export function ProgramOverview ({ program, isLoading, now, children }) {
 }
 
 const styles = StyleSheet.create({
-  heading: { gap: spacing.xxs },
   broadcast: { flexDirection: 'row', gap: spacing.md },
   broadcastLines: { flex: 1, gap: spacing.xxs },
   details: {

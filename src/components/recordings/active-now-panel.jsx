@@ -10,12 +10,12 @@ import { listActiveRecordings } from '#app/store/active-recordings.js'
 import { spacing } from '#app/styles/metrics.js'
 import { ActiveRecordingRow } from './active-recording-row.jsx'
 
-const REFRESH_INTERVAL_MS = 30_000
+const POLL_INTERVAL_MS = 30_000
 
 export function ActiveNowPanel () {
-  const now = useNow(REFRESH_INTERVAL_MS)
+  const now = useNow(POLL_INTERVAL_MS)
   const { data: activeRecordings } = useServerQuery(listActiveRecordings, undefined, {
-    pollingInterval: usePollingInterval(REFRESH_INTERVAL_MS)
+    pollingInterval: usePollingInterval(POLL_INTERVAL_MS)
   })
 
   if (!activeRecordings?.length) return null

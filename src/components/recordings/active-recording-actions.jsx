@@ -1,8 +1,7 @@
 import { useState } from 'react'
-import { StyleSheet } from 'react-native'
 
-import { Button } from '#app/components/common/button.jsx'
 import { FooterBar } from '#app/components/layout/footer-bar.jsx'
+import { FooterButton } from '#app/components/layout/footer-button.jsx'
 import { useCapabilities } from '#app/hooks/use-capabilities.js'
 import { useIsOffline } from '#app/hooks/use-is-offline.js'
 import { ExtendRecordingButton } from './extend-recording-button.jsx'
@@ -16,16 +15,13 @@ export function ActiveRecordingActions ({ recording }) {
 
   return (
     <FooterBar>
-      {canExtendRecording && <ExtendRecordingButton recording={recording} style={styles.button} />}
-      <Button
-        compact
-        variant='text'
+      {canExtendRecording && <ExtendRecordingButton recording={recording} />}
+      <FooterButton
         color='error'
         icon='stop'
         label='Stop recording'
         disabled={isOffline}
         onPress={() => setIsStopDialogOpen(true)}
-        style={styles.button}
       />
       {isStopDialogOpen && (
         <StopRecordingDialog recording={recording} onDismiss={() => setIsStopDialogOpen(false)} />
@@ -33,7 +29,3 @@ export function ActiveRecordingActions ({ recording }) {
     </FooterBar>
   )
 }
-
-const styles = StyleSheet.create({
-  button: { flexGrow: 1 }
-})

@@ -1,9 +1,8 @@
 import { useState } from 'react'
-import { StyleSheet } from 'react-native'
 import { useDispatch } from 'react-redux'
 
-import { Button } from '#app/components/common/button.jsx'
 import { FooterBar } from '#app/components/layout/footer-bar.jsx'
+import { FooterButton } from '#app/components/layout/footer-button.jsx'
 import { useIsOffline } from '#app/hooks/use-is-offline.js'
 import { useUpdateRecordingMutation } from '#app/store/recordings.js'
 import { showToast } from '#app/store/toast.js'
@@ -24,26 +23,20 @@ export function EndedRecordingActions ({ recording, onDeleted }) {
   return (
     <FooterBar>
       {recording.status !== 'failed' && (
-        <Button
-          compact
-          variant='text'
+        <FooterButton
           icon={recording.isWatched ? 'undo' : 'check'}
           label={recording.isWatched ? 'Mark unwatched' : 'Mark watched'}
           loading={isUpdating}
           disabled={isOffline}
           onPress={toggleWatched}
-          style={styles.button}
         />
       )}
-      <Button
-        compact
-        variant='text'
+      <FooterButton
         color='error'
         icon='trash-can-outline'
         label='Delete'
         disabled={isOffline}
         onPress={() => setIsDeleteDialogOpen(true)}
-        style={styles.button}
       />
       {isDeleteDialogOpen && (
         <DeleteRecordingDialog
@@ -55,7 +48,3 @@ export function EndedRecordingActions ({ recording, onDeleted }) {
     </FooterBar>
   )
 }
-
-const styles = StyleSheet.create({
-  button: { flexGrow: 1 }
-})

@@ -2,8 +2,8 @@ import { addMinutes } from 'date-fns'
 import { useState } from 'react'
 import { useDispatch } from 'react-redux'
 
-import { Button } from '#app/components/common/button.jsx'
 import { OptionSheet } from '#app/components/common/option-sheet.jsx'
+import { FooterButton } from '#app/components/layout/footer-button.jsx'
 import { useIsOffline } from '#app/hooks/use-is-offline.js'
 import { useTimeFormat } from '#app/hooks/use-time-format.js'
 import { useExtendRecordingMutation } from '#app/store/active-recordings.js'
@@ -11,7 +11,7 @@ import { showToast } from '#app/store/toast.js'
 
 const EXTENSION_MINUTES = [15, 30, 60]
 
-export function ExtendRecordingButton ({ recording, style }) {
+export function ExtendRecordingButton ({ recording }) {
   const dispatch = useDispatch()
   const isOffline = useIsOffline()
   const { formatTime } = useTimeFormat()
@@ -30,15 +30,12 @@ export function ExtendRecordingButton ({ recording, style }) {
 
   return (
     <>
-      <Button
-        compact
-        variant='text'
+      <FooterButton
         icon='clock-plus-outline'
         label='Extend'
         loading={isLoading}
         disabled={isOffline}
         onPress={() => setIsSheetOpen(true)}
-        style={style}
       />
       <OptionSheet
         visible={isSheetOpen}

@@ -1,13 +1,8 @@
-import { useNavigate } from 'react-router-native'
-
-import { Button } from '#app/components/common/button.jsx'
 import { EmptyState } from '#app/components/common/empty-state.jsx'
-import { paths } from '#app/navigation/paths.js'
+import { OpenGuideButton } from '#app/components/guide/open-guide-button.jsx'
 import { ActiveNowPanel } from './active-now-panel.jsx'
 
 export function NoRecordings ({ refreshControl }) {
-  const navigate = useNavigate()
-
   return (
     <>
       <ActiveNowPanel />
@@ -17,7 +12,7 @@ export function NoRecordings ({ refreshControl }) {
         message='Pick a program in the guide and it will show up here once it has aired.'
         refreshControl={refreshControl}
       >
-        <Button variant='primary' label='Open guide' onPress={() => navigate(paths.guide)} />
+        <OpenGuideButton />
       </EmptyState>
     </>
   )

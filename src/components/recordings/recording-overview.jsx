@@ -1,5 +1,4 @@
-import { StyleSheet, View } from 'react-native'
-
+import { DetailHeading } from '#app/components/common/detail-heading.jsx'
 import { DetailScrollView } from '#app/components/common/detail-scroll-view.jsx'
 import { InlineMessage } from '#app/components/common/inline-message.jsx'
 import { Text } from '#app/components/common/text.jsx'
@@ -7,17 +6,15 @@ import { Thumbnail } from '#app/components/common/thumbnail.jsx'
 import { PlayButtons } from '#app/components/playback/play-buttons.jsx'
 import { formatDay } from '#app/formatting/days.js'
 import { formatLength } from '#app/formatting/durations.js'
-import { formatEpisodeLabel, joinLabels } from '#app/formatting/labels.js'
+import { joinLabels } from '#app/formatting/labels.js'
 import { useTimeFormat } from '#app/hooks/use-time-format.js'
 import { getWatchedFraction } from '#app/playback/elapsed-fraction.js'
-import { spacing } from '#app/styles/metrics.js'
 import { RecordingDetailsSection } from './recording-details-section.jsx'
 import { RecordingProgressPanel } from './recording-progress-panel.jsx'
 
 export function RecordingOverview ({ recording }) {
   const { formatTimeRange } = useTimeFormat()
   const { title, description, channelName, status, failureReason, thumbnailUrl } = recording
-  const episodeLabel = formatEpisodeLabel(recording)
   const airTime = `${formatDay(recording.start)}, ${formatTimeRange(recording)}`
   const hasFailed = status === 'failed'
 
@@ -27,11 +24,9 @@ export function RecordingOverview ({ recording }) {
 
   return (
     <DetailScrollView header={header}>
-      <View style={styles.heading}>
-        <Text role='heading' variant='title'>{title}</Text>
-        {Boolean(episodeLabel) && <Text>{episodeLabel}</Text>}
+      <DetailHeading item={recording}>
         <Text variant='metadata'>{joinLabels(channelName, airTime, formatLength(recording))}</Text>
-      </View>
+      </DetailHeading>
       <InlineMessage message={failureReason} severity={hasFailed ? 'error' : 'warning'} />
       {!hasFailed && recording.filePath !== '' && <PlayButtons recording={recording} />}
       {Boolean(description) && <Text variant='secondary'>{description}</Text>}
@@ -39,7 +34,3 @@ export function RecordingOverview ({ recording }) {
     </DetailScrollView>
   )
 }
-
-const styles = StyleSheet.create({
-  heading: { gap: spacing.xxs }
-})

@@ -1,23 +1,20 @@
 import { View } from 'react-native'
 
-import { Icon } from '#app/components/common/icon.jsx'
 import { ListHeading } from '#app/components/common/list-heading.jsx'
-import { ListRow } from '#app/components/common/list-row.jsx'
+import { OptionRow } from '#app/components/common/option-row.jsx'
 
 export function TrackGroup ({ title, options, selectedIndex, onSelect }) {
   return (
     <View role='radiogroup' aria-label={title}>
       <ListHeading title={title} />
-      {options.map(({ index, label, description }) => (
-        <ListRow
-          key={String(index)}
+      {options.map((option) => (
+        <OptionRow
+          key={String(option.index)}
           role='radio'
-          aria-checked={index === selectedIndex}
-          title={label}
-          titleVariant={index === selectedIndex ? 'heading' : 'body'}
-          subtitle={description}
-          trailing={index === selectedIndex && <Icon name='check' size={20} color='text' />}
-          onPress={() => onSelect(index)}
+          aria-checked={option.index === selectedIndex}
+          option={option}
+          isSelected={option.index === selectedIndex}
+          onPress={() => onSelect(option.index)}
         />
       ))}
     </View>

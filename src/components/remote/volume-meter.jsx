@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native'
 import { useTheme } from 'react-native-paper'
 
-import { MAXIMUM_VOLUME } from '#app/api/kodi/volume.js'
+import { MAX_VOLUME } from '#app/api/kodi/volume.js'
 import { Text } from '#app/components/common/text.jsx'
 import { COMPACT_MAX_FONT_SCALE, DISABLED_OPACITY, spacing } from '#app/styles/metrics.js'
 
@@ -10,7 +10,7 @@ const SEGMENT_COUNT = 16
 /** `volume` is undefined while the media center is not connected. */
 export function VolumeMeter ({ volume, isMuted }) {
   const { colors } = useTheme()
-  const filledCount = Math.ceil(((volume ?? 0) / MAXIMUM_VOLUME) * SEGMENT_COUNT)
+  const filledCount = Math.ceil(((volume ?? 0) / MAX_VOLUME) * SEGMENT_COUNT)
   const segmentColors = Array.from({ length: SEGMENT_COUNT }, (_, index) =>
     index < filledCount ? colors.selected : colors.border
   )
@@ -21,7 +21,7 @@ export function VolumeMeter ({ volume, isMuted }) {
       role='progressbar'
       aria-label='Volume'
       aria-valuemin={0}
-      aria-valuemax={MAXIMUM_VOLUME}
+      aria-valuemax={MAX_VOLUME}
       aria-valuenow={volume ?? 0}
       style={styles.meter}
     >

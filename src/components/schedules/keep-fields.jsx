@@ -1,7 +1,7 @@
 import { useWatch } from 'react-hook-form'
 
+import { FormSegmentedField } from '#app/components/common/form-segmented-field.jsx'
 import { FormTextField } from '#app/components/common/form-text-field.jsx'
-import { FormSegmentedField } from './form-segmented-field.jsx'
 
 const POLICY_OPTIONS = [
   { value: 'all', label: 'All' },

@@ -1,12 +1,7 @@
-import { useNavigate } from 'react-router-native'
-
-import { Button } from '#app/components/common/button.jsx'
 import { EmptyState } from '#app/components/common/empty-state.jsx'
-import { paths } from '#app/navigation/paths.js'
+import { OpenGuideButton } from '#app/components/guide/open-guide-button.jsx'
 
 export function NoSchedules ({ refreshControl }) {
-  const navigate = useNavigate()
-
   return (
     <EmptyState
       icon='calendar-clock'
@@ -14,7 +9,7 @@ export function NoSchedules ({ refreshControl }) {
       message='Pick a program in the guide, or tap + to record by title.'
       refreshControl={refreshControl}
     >
-      <Button variant='primary' label='Open guide' onPress={() => navigate(paths.guide)} />
+      <OpenGuideButton />
     </EmptyState>
   )
 }

@@ -1,8 +1,8 @@
 import { useMemo } from 'react'
 import { useNavigate } from 'react-router-native'
 
-import { Button } from '#app/components/common/button.jsx'
 import { EmptyState } from '#app/components/common/empty-state.jsx'
+import { OpenGuideButton } from '#app/components/guide/open-guide-button.jsx'
 import { Banner } from '#app/components/layout/banner.jsx'
 import { formatCount } from '#app/formatting/numbers.js'
 import { useIsOffline } from '#app/hooks/use-is-offline.js'
@@ -34,7 +34,7 @@ export function UpcomingList ({ airings, refreshControl }) {
         message='Programs that your schedules match will show up here.'
         refreshControl={refreshControl}
       >
-        <Button variant='primary' label='Open guide' onPress={() => navigate(paths.guide)} />
+        <OpenGuideButton />
       </EmptyState>
     )
   }

@@ -1,8 +1,8 @@
+import { FormSegmentedField } from '#app/components/common/form-segmented-field.jsx'
 import { FormTextField } from '#app/components/common/form-text-field.jsx'
 import { Section } from '#app/components/common/section.jsx'
 import { spacing } from '#app/styles/metrics.js'
 import { ChannelField } from './channel-field.jsx'
-import { FormSegmentedField } from './form-segmented-field.jsx'
 import { LockableField } from './lockable-field.jsx'
 
 const TITLE_MATCH_OPTIONS = [

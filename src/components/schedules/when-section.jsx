@@ -1,10 +1,10 @@
 import { useWatch } from 'react-hook-form'
 
 import { getDeviceTimeZone } from '#app/api/device-time-zone.js'
+import { FormSegmentedField } from '#app/components/common/form-segmented-field.jsx'
 import { InlineMessage } from '#app/components/common/inline-message.jsx'
 import { Section } from '#app/components/common/section.jsx'
 import { spacing } from '#app/styles/metrics.js'
-import { FormSegmentedField } from './form-segmented-field.jsx'
 import { LockableField } from './lockable-field.jsx'
 import { WindowFields } from './window-fields.jsx'
 

@@ -1,9 +1,8 @@
 import { useEffect, useRef } from 'react'
-import { StyleSheet } from 'react-native'
 import { useDispatch } from 'react-redux'
 
-import { Button } from '#app/components/common/button.jsx'
 import { FooterBar } from '#app/components/layout/footer-bar.jsx'
+import { FooterButton } from '#app/components/layout/footer-button.jsx'
 import { useIsOffline } from '#app/hooks/use-is-offline.js'
 import { refetchServerData } from '#app/store/server-api.js'
 import { useRefreshGuideMutation } from '#app/store/status.js'
@@ -30,19 +29,14 @@ export function GuideRefreshFooter ({ guide: { isImporting, lastImportAt } }) {
 
   return (
     <FooterBar>
-      <Button
+      <FooterButton
         variant='primary'
         icon='refresh'
         label={isImporting ? 'Updating guide' : 'Update guide now'}
         loading={isLoading || (isImporting && !isOffline)}
         disabled={isOffline}
         onPress={handleRefresh}
-        style={styles.button}
       />
     </FooterBar>
   )
 }
-
-const styles = StyleSheet.create({
-  button: { flexGrow: 1 }
-})

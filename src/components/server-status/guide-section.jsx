@@ -9,10 +9,10 @@ import { useNow } from '#app/hooks/use-now.js'
 import { useTimeFormat } from '#app/hooks/use-time-format.js'
 import { spacing } from '#app/styles/metrics.js'
 
-const AGE_UPDATE_INTERVAL_MS = 30_000
+const CLOCK_INTERVAL_MS = 30_000
 
 export function GuideSection ({ guide }) {
-  const now = useNow(AGE_UPDATE_INTERVAL_MS)
+  const now = useNow(CLOCK_INTERVAL_MS)
   const { formatDayAndTime } = useTimeFormat()
   const { programCount, lastProgramStop, lastImportAt, lastImportError } = guide
 

@@ -16,9 +16,7 @@ const PORT_WIDTH = 88
  * The fields of `createConnectionSchema`. `connectionError`, the ApiError of a failed test, is
  * shown at the fields that can correct it.
  */
-export function ConnectionFields ({
-  form, connectionError, hostPlaceholder = 'Name or IP address', onSubmit
-}) {
+export function ConnectionFields ({ form, connectionError, onSubmit }) {
   const { control, getValues, setFocus, setValue } = form
   const { errors } = useFormState({ control })
   const { fontScale } = useWindowDimensions()
@@ -51,7 +49,7 @@ export function ConnectionFields ({
             hidesError
             name='host'
             label='Host'
-            placeholder={hostPlaceholder}
+            placeholder='Name or IP address'
             inputMode='url'
             invalid={Boolean(addressMessage)}
             onBlur={normalizeAddress}

@@ -1,9 +1,8 @@
 import { useState } from 'react'
-import { StyleSheet } from 'react-native'
 
-import { Button } from '#app/components/common/button.jsx'
 import { ConfirmDialog } from '#app/components/common/confirm-dialog.jsx'
 import { FooterBar } from '#app/components/layout/footer-bar.jsx'
+import { FooterButton } from '#app/components/layout/footer-button.jsx'
 import { useAsyncAction } from '#app/hooks/use-async-action.js'
 
 /** The footer of an editor: a button that calls the async `onDelete` after a confirmation. */
@@ -18,13 +17,11 @@ export function DeleteFooter ({ label, message, onDelete }) {
 
   return (
     <FooterBar>
-      <Button
-        variant='text'
+      <FooterButton
         color='error'
         icon='trash-can-outline'
         label={label}
         onPress={() => setIsConfirming(true)}
-        style={styles.button}
       />
       <ConfirmDialog
         destructive
@@ -40,7 +37,3 @@ export function DeleteFooter ({ label, message, onDelete }) {
     </FooterBar>
   )
 }
-
-const styles = StyleSheet.create({
-  button: { flexGrow: 1 }
-})

@@ -3,23 +3,15 @@ import { useForm } from 'react-hook-form'
 import { useDispatch } from 'react-redux'
 
 import { detectServer, SERVER_KINDS } from '#app/api/recording-client.js'
-import { Button } from '#app/components/common/button.jsx'
-import { DiscardChangesDialog } from '#app/components/common/discard-changes-dialog.jsx'
-import { FormScrollView } from '#app/components/common/form-scroll-view.jsx'
 import { FormTextField } from '#app/components/common/form-text-field.jsx'
-import { InlineMessage } from '#app/components/common/inline-message.jsx'
-import { Section } from '#app/components/common/section.jsx'
-import { HeaderButton } from '#app/components/layout/header-button.jsx'
-import { Page } from '#app/components/layout/page.jsx'
 import { useDiscardGuard } from '#app/hooks/use-discard-guard.js'
 import { useFormAction } from '#app/hooks/use-form-action.js'
 import { getServerFormValues, isSameConnection, serverSchema } from '#app/settings/server-schema.js'
 import { activateServer, deleteServer, saveServer } from '#app/store/servers.js'
 import { showToast } from '#app/store/toast.js'
-import { spacing } from '#app/styles/metrics.js'
-import { ConnectionFields } from './connection-fields.jsx'
+import { ConnectionSection } from './connection-section.jsx'
 import { DeleteFooter } from './delete-footer.jsx'
-import { SaveError } from './save-error.jsx'
+import { EditorPage } from './editor-page.jsx'
 import { ServerOptionsSection } from './server-options-section.jsx'
 
 /** Adds a server, or edits `server`, whose `password` is undefined when it cannot be read. */
@@ -30,11 +22,11 @@ export function ServerForm ({ server }) {
     defaultValues: getServerFormValues(server)
   })
   const { shouldBlock, closePage } = useDiscardGuard(form.formState.isDirty)
-  const detection = useFormAction(form, detectServer)
+  const connectionTest = useFormAction(form, detectServer)
 
   const saving = useFormAction(form, async ({ isActive, ...fields }) => {
     const isUnchanged = server && isSameConnection(server, fields)
-    const detectedServer = isUnchanged ? server : await detection.run(fields)
+    const detectedServer = isUnchanged ? server : await connectionTest.run(fields)
     if (!detectedServer) return
 
     const { kind } = detectedServer
@@ -50,14 +42,6 @@ export function ServerForm ({ server }) {
     closePage()
   }
 
-  const saveButton = (
-    <HeaderButton
-      label='Save'
-      loading={saving.isPending}
-      disabled={detection.isPending && !saving.isPending}
-      onPress={saving.handleSubmit}
-    />
-  )
   const deleteFooter = server && (
     <DeleteFooter
       label='Delete server'
@@ -68,35 +52,26 @@ export function ServerForm ({ server }) {
   )
 
   return (
-    <Page
+    <EditorPage
       title={server ? 'Server' : 'New server'}
-      actions={saveButton}
+      saving={saving}
+      shouldBlock={shouldBlock}
+      isSaveDisabled={connectionTest.isPending && !saving.isPending}
       footer={deleteFooter}
-      hasConnectionBanner={false}
     >
-      <FormScrollView>
-        <SaveError error={saving.error} />
-        <FormTextField control={form.control} name='name' label='Name' placeholder='Same as host' />
-        <Section title='Connection' gap={spacing.md}>
-          <ConnectionFields
-            form={form}
-            connectionError={detection.error}
-            onSubmit={detection.handleSubmit}
-          />
-          {server && server.password === undefined && (
-            <InlineMessage severity='warning' message='The saved password cannot be read.' />
-          )}
-          <Button label='Test' loading={detection.isPending} onPress={detection.handleSubmit} />
-          <InlineMessage severity='success' message={formatDetectedServer(detection.result)} />
-        </Section>
-        <ServerOptionsSection
-          control={form.control}
-          kind={detection.result?.kind ?? server?.kind}
-          isActiveServer={Boolean(server?.isActive)}
-        />
-      </FormScrollView>
-      <DiscardChangesDialog shouldBlock={shouldBlock} />
-    </Page>
+      <FormTextField control={form.control} name='name' label='Name' placeholder='Same as host' />
+      <ConnectionSection
+        form={form}
+        connectionTest={connectionTest}
+        successMessage={formatDetectedServer(connectionTest.result)}
+        isPasswordUnreadable={server && server.password === undefined}
+      />
+      <ServerOptionsSection
+        control={form.control}
+        kind={connectionTest.result?.kind ?? server?.kind}
+        isActiveServer={Boolean(server?.isActive)}
+      />
+    </EditorPage>
   )
 }
 

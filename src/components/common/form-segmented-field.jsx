@@ -1,7 +1,7 @@
 import { useController } from 'react-hook-form'
 
-import { Field } from '#app/components/common/field.jsx'
-import { SegmentedControl } from '#app/components/common/segmented-control.jsx'
+import { Field } from './field.jsx'
+import { SegmentedControl } from './segmented-control.jsx'
 
 /** A labelled `SegmentedControl` for the react-hook-form field `name`. */
 export function FormSegmentedField ({ control, name, label, hint, onChange, ...controlProps }) {

@@ -1,6 +1,6 @@
 import { useController } from 'react-hook-form'
 
-import { SwitchRow } from '#app/components/common/switch-row.jsx'
+import { SwitchRow } from './switch-row.jsx'
 
 /** A `SwitchRow` for the react-hook-form field `name`. */
 export function FormSwitchRow ({ control, name, ...rowProps }) {
