@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod'
 import { useForm } from 'react-hook-form'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { SafeAreaView } from 'react-native-safe-area-context'
 import { useDispatch, useSelector } from 'react-redux'
 import { Navigate } from 'react-router-native'
@@ -45,13 +45,14 @@ export function OnboardingPage () {
           onSubmit={setup.handleSubmit}
         />
         <SaveError error={setup.error} />
-        <Button
-          variant='primary'
-          label='Test'
-          loading={setup.isPending}
-          onPress={setup.handleSubmit}
-          style={styles.testButton}
-        />
+        <View style={styles.actions}>
+          <Button
+            variant='primary'
+            label='Test'
+            loading={setup.isPending}
+            onPress={setup.handleSubmit}
+          />
+        </View>
       </FormScrollView>
     </SafeAreaView>
   )
@@ -59,5 +60,5 @@ export function OnboardingPage () {
 
 const styles = StyleSheet.create({
   page: { flex: 1 },
-  testButton: { marginTop: spacing.sm }
+  actions: { flexGrow: 1, justifyContent: 'flex-end', marginTop: spacing.sm }
 })

@@ -1,6 +1,7 @@
 import { useParams } from 'react-router-native'
 
 import { Button } from '#app/components/common/button.jsx'
+import { DetailSkeleton } from '#app/components/common/detail-skeleton.jsx'
 import { EmptyState } from '#app/components/common/empty-state.jsx'
 import { QueryResult } from '#app/components/common/query-result.jsx'
 import { Page } from '#app/components/layout/page.jsx'
@@ -36,7 +37,7 @@ export function ProgramDetailPage () {
       title='No longer listed'
       message='This program was moved or taken out of the guide.'
     >
-      <Button label='Close' onPress={goBack} />
+      <Button variant='primary' label='Close' onPress={goBack} />
     </EmptyState>
   )
   const footer = program && (
@@ -45,7 +46,7 @@ export function ProgramDetailPage () {
 
   return (
     <Page title='Program' footer={footer}>
-      <QueryResult query={query} notFound={notFound}>
+      <QueryResult query={query} skeleton={<DetailSkeleton />} notFound={notFound}>
         {() => (
           <ProgramOverview program={program} isLoading={query.isLoading} now={now}>
             <ScheduleSection airing={airing} options={options} planChanges={planChanges} />

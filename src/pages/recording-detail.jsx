@@ -1,6 +1,7 @@
 import { useParams } from 'react-router-native'
 
 import { Button } from '#app/components/common/button.jsx'
+import { DetailSkeleton } from '#app/components/common/detail-skeleton.jsx'
 import { EmptyState } from '#app/components/common/empty-state.jsx'
 import { QueryResult } from '#app/components/common/query-result.jsx'
 import { Page } from '#app/components/layout/page.jsx'
@@ -26,13 +27,13 @@ export function RecordingDetailPage () {
       title='Recording deleted'
       message='This recording is no longer on the server.'
     >
-      <Button label='Close' onPress={goBack} />
+      <Button variant='primary' label='Close' onPress={goBack} />
     </EmptyState>
   )
 
   return (
     <Page title='Recording' footer={query.data && renderActions(query.data)}>
-      <QueryResult query={query} notFound={notFound}>
+      <QueryResult query={query} skeleton={<DetailSkeleton />} notFound={notFound}>
         {(recording) => <RecordingOverview recording={recording} />}
       </QueryResult>
     </Page>

@@ -11,6 +11,9 @@ export const lightTheme = createTheme(MD3LightTheme, lightColors)
 export const darkTheme = createTheme(MD3DarkTheme, darkColors)
 export const liveTheme = { ...createTheme(MD3DarkTheme, liveColors), isLive: true }
 
+/** The `theme` prop that turns off the animation of one Paper component. */
+export const themeWithoutAnimation = { animation: { scale: 0 } }
+
 function createTheme (paperTheme, colors) {
   return {
     ...paperTheme,

@@ -2,10 +2,10 @@ import { subMinutes } from 'date-fns'
 
 import { paths } from '#app/navigation/paths.js'
 import { pressChannel, tuneChannel } from '#test/fixtures/live-tv.js'
+import { getButton } from '#test/fixtures/locators.js'
 import { test } from '#test/fixtures/test.js'
 
 const openWithArgus = (app, path) => app.open({ path, serverKinds: ['argus', 'aircheck'] })
-const getButton = (page, name) => page.getByRole('button', { name, exact: true })
 
 test.use({ hasDemoData: false })
 

@@ -2,6 +2,7 @@ import { paths } from '#app/navigation/paths.js'
 import { scrollGuide, waitForGuide } from '#test/fixtures/guide.js'
 import { pressButton } from '#test/fixtures/locators.js'
 import { test } from '#test/fixtures/test.js'
+import { rotateViewport } from './page-actions.js'
 
 const selectDay = (page, dayIndex) => page.getByRole('radio').nth(dayIndex).click()
 
@@ -42,8 +43,7 @@ test('grid', async ({ page, app, server, saveScreenshot }) => {
 
   server.faults.droppedConnection = false
   await app.restart()
-  const { width, height } = page.viewportSize()
-  await page.setViewportSize({ width: height, height: width })
+  await rotateViewport(page)
   await waitForGuide(page)
   await saveScreenshot('guide-landscape')
 })

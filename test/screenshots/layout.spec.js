@@ -1,9 +1,9 @@
 import { paths } from '#app/navigation/paths.js'
 import { expect, test } from '#test/fixtures/test.js'
+import { rotateViewport } from './page-actions.js'
 
 test('landscape', async ({ app, page, saveScreenshot }) => {
-  const { width, height } = page.viewportSize()
-  await page.setViewportSize({ width: height, height: width })
+  await rotateViewport(page)
   await app.open()
   await expect(page.getByRole('heading', { name: 'Active now' })).toBeVisible()
   await saveScreenshot('landscape-tabs')

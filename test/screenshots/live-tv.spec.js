@@ -1,6 +1,7 @@
 import { paths } from '#app/navigation/paths.js'
 import { pressChannel, tuneChannel } from '#test/fixtures/live-tv.js'
 import { test } from '#test/fixtures/test.js'
+import { rotateViewport } from './page-actions.js'
 
 const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).last().click()
 
@@ -30,8 +31,7 @@ test('watching', async ({ page, app, saveScreenshot }) => {
 })
 
 test('landscape', async ({ page, app, saveScreenshot }) => {
-  const { width, height } = page.viewportSize()
-  await page.setViewportSize({ width: height, height: width })
+  await rotateViewport(page)
   await app.open({ path: paths.liveTv })
   await tuneChannel(page, 'Meridian')
   await saveScreenshot('live-tv-landscape')

@@ -1,8 +1,8 @@
 import { paths } from '#app/navigation/paths.js'
 import { waitForText } from '#test/fixtures/locators.js'
 import { test } from '#test/fixtures/test.js'
+import { pressFirstButton, rotateViewport } from './page-actions.js'
 
-const pressFirstButton = (page, name) => page.getByRole('button', { name }).first().click()
 const enterSearchText = (page, text) => page.getByRole('textbox').fill(text)
 
 async function openResult (page, { searchText, name }) {
@@ -70,8 +70,7 @@ test('detail', async ({ page, app, server, saveScreenshot }) => {
 })
 
 test('detail in landscape', async ({ page, app, saveScreenshot }) => {
-  const { width, height } = page.viewportSize()
-  await page.setViewportSize({ width: height, height: width })
+  await rotateViewport(page)
   await app.open({ path: paths.search })
   await openResult(page, { searchText: 'Cup Night', name: 'On now' })
   await saveScreenshot('program-on-now-landscape')

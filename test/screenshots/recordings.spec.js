@@ -1,19 +1,18 @@
 import { paths } from '#app/navigation/paths.js'
 import { test } from '#test/fixtures/test.js'
-
-const pressButton = (page, name) => page.getByRole('button', { name }).first().click()
+import { pressFirstButton } from './page-actions.js'
 
 test('list', async ({ page, app, server, saveScreenshot }) => {
   await app.open()
   await page.getByText('Active now').waitFor()
-  await pressButton(page, 'The Lighthouse Keepers')
+  await pressFirstButton(page, 'The Lighthouse Keepers')
   await saveScreenshot('recordings-list')
 
   await page.getByText('Sunday Bake').hover()
   await page.mouse.wheel(0, 5000)
   await saveScreenshot('recordings-list-end')
 
-  await pressButton(page, 'Filter recordings')
+  await pressFirstButton(page, 'Filter recordings')
   await page.getByRole('textbox').fill('regatta final')
   await page.getByText('No matching recordings').waitFor()
   await saveScreenshot('recordings-no-match')
@@ -31,36 +30,36 @@ test('list', async ({ page, app, server, saveScreenshot }) => {
 
 test('detail', async ({ page, app, saveScreenshot }) => {
   await app.open({ standIns: { videoPlayer: { isInstalled: false } } })
-  await pressButton(page, 'The Lighthouse Keepers')
-  await pressButton(page, 'The Long Fog')
+  await pressFirstButton(page, 'The Lighthouse Keepers')
+  await pressFirstButton(page, 'The Long Fog')
   await page.getByText('Schedule', { exact: true }).waitFor()
   await saveScreenshot('recording-detail')
 
-  await pressButton(page, 'Delete')
+  await pressFirstButton(page, 'Delete')
   await page.getByRole('switch', { name: 'Also delete file' }).click()
   await saveScreenshot('recording-delete')
-  await pressButton(page, 'Cancel')
+  await pressFirstButton(page, 'Cancel')
 
-  await pressButton(page, 'Play on phone')
+  await pressFirstButton(page, 'Play on phone')
   await page.getByText('No player found').waitFor()
   await saveScreenshot('player-handoff-no-player')
 
   await app.setStandIn('videoPlayer', { isInstalled: true, staysOpen: true })
-  await pressButton(page, 'Try again')
+  await pressFirstButton(page, 'Try again')
   await saveScreenshot('player-handoff-opening')
 })
 
 test('active recording', async ({ page, app, saveScreenshot }) => {
   await app.open()
-  await pressButton(page, /Cup Night.*left/)
+  await pressFirstButton(page, /Cup Night.*left/)
   await page.getByText('Recording now').waitFor()
   await saveScreenshot('recording-active')
 
-  await pressButton(page, 'Stop recording')
+  await pressFirstButton(page, 'Stop recording')
   await saveScreenshot('recording-stop')
-  await pressButton(page, 'Cancel')
+  await pressFirstButton(page, 'Cancel')
 
-  await pressButton(page, 'Extend')
+  await pressFirstButton(page, 'Extend')
   await saveScreenshot('recording-extend')
 })
 
@@ -83,7 +82,7 @@ test.describe('without demo data', () => {
     await saveScreenshot('recordings-error')
 
     server.faults.internalError = false
-    await pressButton(page, 'Try again')
+    await pressFirstButton(page, 'Try again')
     await page.getByText('No recordings yet').waitFor()
     await saveScreenshot('recordings-empty')
   })
@@ -100,7 +99,7 @@ test.describe('without demo data', () => {
     await page.getByRole('heading', { name: 'Details' }).waitFor()
     await saveScreenshot('recording-partial')
 
-    await pressButton(page, 'Play on media center')
+    await pressFirstButton(page, 'Play on media center')
     await saveScreenshot('recording-local-path')
   })
 
@@ -112,8 +111,14 @@ test.describe('without demo data', () => {
     await saveScreenshot('recording-failed')
   })
 
-  test('deleted recording', async ({ page, app, saveScreenshot }) => {
+  test('recording that is not in the list', async ({ page, app, server, saveScreenshot }) => {
+    server.faults.noAnswer = true
     await app.open({ path: paths.recording('unknown-id') })
+    await page.getByRole('progressbar', { name: 'Loading' }).waitFor()
+    await saveScreenshot('recording-loading')
+
+    server.faults.noAnswer = false
+    await app.restart()
     await page.getByText('Recording deleted').waitFor()
     await saveScreenshot('recording-not-found')
   })

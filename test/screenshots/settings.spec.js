@@ -2,8 +2,7 @@ import { paths } from '#app/navigation/paths.js'
 import { fillConnection } from '#test/fixtures/connection-form.js'
 import { expect, test } from '#test/fixtures/test.js'
 import { findClosedPort } from '#test/helpers/closed-port.js'
-
-const pressButton = (page, name) => page.getByRole('button', { name }).click()
+import { pressFirstButton } from './page-actions.js'
 
 test.use({ hasDemoData: false })
 
@@ -13,12 +12,12 @@ test('onboarding', async ({ app, page, server, saveScreenshot }) => {
   await saveScreenshot('onboarding')
 
   await fillConnection(page, { host: '127.0.0.1', port: await findClosedPort() })
-  await pressButton(page, 'Test')
+  await pressFirstButton(page, 'Test')
   await expect(page.getByRole('alert')).toContainText('Server not reachable')
   await saveScreenshot('onboarding-unreachable')
 
   await fillConnection(page, { port: server.port })
-  await pressButton(page, 'Test')
+  await pressFirstButton(page, 'Test')
   await expect(page.getByRole('alert')).toContainText('password')
   await saveScreenshot('onboarding-login-required')
 })
@@ -28,27 +27,27 @@ test('settings and server editor', async ({ app, page, saveScreenshot }) => {
   await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible()
   await saveScreenshot('settings')
 
-  await pressButton(page, 'Add server')
+  await pressFirstButton(page, 'Add server')
   await fillConnection(page, { host: 'my nas', port: '99999' })
-  await pressButton(page, 'Save')
+  await pressFirstButton(page, 'Save')
   await expect(page.getByText('Enter a port from 1 to 65535')).toBeVisible()
   await saveScreenshot('server-editor-invalid')
 
-  await pressButton(page, 'Go back')
+  await pressFirstButton(page, 'Go back')
   await saveScreenshot('server-editor-discard')
-  await pressButton(page, 'Discard')
+  await pressFirstButton(page, 'Discard')
 
-  await pressButton(page, 'Home server')
-  await pressButton(page, 'Test')
+  await pressFirstButton(page, 'Home server')
+  await pressFirstButton(page, 'Test')
   await expect(page.getByRole('status')).toContainText('Connected')
   await saveScreenshot('server-editor-tested')
 
-  await pressButton(page, 'Delete server')
+  await pressFirstButton(page, 'Delete server')
   await saveScreenshot('server-editor-delete')
-  await pressButton(page, 'Cancel')
+  await pressFirstButton(page, 'Cancel')
 
   await fillConnection(page, { name: 'Сервер записи в гостиной 録画サーバー' })
-  await pressButton(page, 'Save')
-  await expect(page.getByText(/^Saved /)).toBeVisible()
+  await pressFirstButton(page, 'Save')
+  await expect(page.getByText('Server saved')).toBeVisible()
   await saveScreenshot('settings-long-name')
 })

@@ -1,7 +1,6 @@
 import { paths } from '#app/navigation/paths.js'
 import { expect, test } from '#test/fixtures/test.js'
-
-const pressButton = (page, name) => page.getByRole('button', { name }).click()
+import { pressFirstButton } from './page-actions.js'
 
 test.use({ hasDemoData: false })
 
@@ -13,15 +12,15 @@ test('share mapping editor', async ({ app, page, server, saveScreenshot }) => {
   await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible()
   await saveScreenshot('settings-first-visit')
 
-  await pressButton(page, 'Add mapping')
+  await pressFirstButton(page, 'Add mapping')
   await expect(page.getByRole('button', { name: 'Fill in from a recording' })).toBeVisible()
   await saveScreenshot('share-mapping-empty')
 
-  await pressButton(page, 'Save')
+  await pressFirstButton(page, 'Save')
   await expect(page.getByRole('alert')).toHaveCount(2)
   await saveScreenshot('share-mapping-invalid')
 
-  await pressButton(page, 'Fill in from a recording')
+  await pressFirstButton(page, 'Fill in from a recording')
   await page.getByLabel('Replace with').fill('smb://192.168.1.20/tv')
   await saveScreenshot('share-mapping-example')
 

@@ -1,12 +1,13 @@
 import { StyleSheet, View } from 'react-native'
 import { ProgressBar as PaperProgressBar, useTheme } from 'react-native-paper'
 
+import { themeWithoutAnimation } from '#app/styles/themes.js'
 import { clamp } from '#app/utils/clamp.js'
 
-// An animated bar would lag behind a dragged seek thumb and slide in each recycled list row.
-const THEME_WITHOUT_ANIMATION = { animation: { scale: 0 } }
-
-/** `progress` is a fraction from 0 to 1; `label` is the accessible name. */
+/**
+ * `progress` is a fraction from 0 to 1; `label` is the accessible name. An animated bar would lag
+ * behind a dragged seek thumb and slide in each recycled list row.
+ */
 export function ProgressBar ({
   progress, label, height = 4, color = 'accent', trackColor = 'divider', style
 }) {
@@ -21,7 +22,7 @@ export function ProgressBar ({
         aria-label={label}
         progress={fraction}
         color={colors[color]}
-        theme={THEME_WITHOUT_ANIMATION}
+        theme={themeWithoutAnimation}
         style={{ height, backgroundColor: colors[trackColor] }}
       />
     </View>

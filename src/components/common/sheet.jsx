@@ -2,8 +2,11 @@ import { StyleSheet, View } from 'react-native'
 import Animated, { useReducedMotion } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
+import { useIsLandscape } from '#app/hooks/use-is-landscape.js'
 import { useSystemTheme } from '#app/hooks/use-system-theme.js'
-import { MAX_CONTENT_WIDTH, PAGE_MARGIN, PAGE_TRANSITION_MS, spacing } from '#app/styles/metrics.js'
+import {
+  HEADER_HEIGHT, MAX_CONTENT_WIDTH, PAGE_MARGIN, PAGE_TRANSITION_MS, spacing
+} from '#app/styles/metrics.js'
 import { IconButton } from './icon-button.jsx'
 import { Overlay } from './overlay.jsx'
 import { Text } from './text.jsx'
@@ -19,6 +22,8 @@ export function Sheet ({ visible, title, fullHeight, onDismiss, children }) {
   const { colors, shadows } = useSystemTheme()
   const insets = useSafeAreaInsets()
   const isMotionReduced = useReducedMotion()
+  // A tall sheet ends below the page header or, in landscape, above its title.
+  const topGap = useIsLandscape() ? spacing.sm : HEADER_HEIGHT
   const surfaceStyle = {
     flexGrow: fullHeight ? 1 : 0,
     paddingBottom: insets.bottom,
@@ -29,7 +34,7 @@ export function Sheet ({ visible, title, fullHeight, onDismiss, children }) {
 
   return (
     <Overlay visible={visible} label={title} onDismiss={onDismiss}>
-      <View style={[styles.container, { marginTop: insets.top }]}>
+      <View style={[styles.container, { marginTop: insets.top + topGap }]}>
         <Animated.View style={[styles.sheet, surfaceStyle, !isMotionReduced && ENTER_ANIMATION]}>
           <View style={[styles.header, { borderColor: colors.divider }]}>
             <Text role='heading' variant='title' numberOfLines={2} style={styles.title}>
@@ -49,7 +54,6 @@ const styles = StyleSheet.create({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'flex-end',
-    paddingTop: spacing.xxl,
     pointerEvents: 'box-none'
   },
   sheet: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, flexShrink: 1, borderTopWidth: 1 },

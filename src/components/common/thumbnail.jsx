@@ -1,9 +1,8 @@
 import { StyleSheet } from 'react-native'
 
+import { THUMBNAIL_ASPECT_RATIO } from '#app/styles/metrics.js'
 import { Picture } from './picture.jsx'
 import { ProgressBar } from './progress-bar.jsx'
-
-const ASPECT_RATIO = 16 / 9
 
 /** The picture of a recording or program: list-sized, or `large` at the top of a detail page. */
 export function Thumbnail ({ url, title, large, progress = 0, style }) {
@@ -29,7 +28,7 @@ export function Thumbnail ({ url, title, large, progress = 0, style }) {
 }
 
 const styles = StyleSheet.create({
-  small: { width: 96, aspectRatio: ASPECT_RATIO },
-  large: { width: '100%', aspectRatio: ASPECT_RATIO },
+  small: { width: 96, aspectRatio: THUMBNAIL_ASPECT_RATIO },
+  large: { width: '100%', aspectRatio: THUMBNAIL_ASPECT_RATIO },
   progress: { position: 'absolute', left: 0, right: 0, bottom: 0 }
 })

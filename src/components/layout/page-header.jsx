@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native'
 import { useTheme } from 'react-native-paper'
 
 import { Text } from '#app/components/common/text.jsx'
-import { COMPACT_MAX_FONT_SCALE, PAGE_MARGIN, spacing } from '#app/styles/metrics.js'
+import { COMPACT_MAX_FONT_SCALE, HEADER_HEIGHT, PAGE_MARGIN, spacing } from '#app/styles/metrics.js'
 
 /** `titleContent`, such as a search input, replaces the text of `title`. */
 export function PageHeader ({ leading, title, titleContent, children }) {
@@ -31,7 +31,7 @@ export function PageHeader ({ leading, title, titleContent, children }) {
 
 const styles = StyleSheet.create({
   header: {
-    minHeight: 56,
+    minHeight: HEADER_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     paddingHorizontal: spacing.xxs,

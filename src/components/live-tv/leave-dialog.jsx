@@ -23,7 +23,7 @@ export function LeaveDialog ({ channelName, onLeave, onStay }) {
       <ConfirmDialog
         visible
         title={TITLE}
-        message={`${channelName} is holding a tuner. Leaving frees it for other viewers.`}
+        message={`${channelName} is using a tuner. Stopping frees it for other viewers.`}
         cancelLabel='Stay'
         confirmLabel='Stop'
         onConfirm={stopAndLeave}

@@ -15,7 +15,7 @@ export function DefaultSection ({ control, mediaCenterId }) {
         control={control}
         name='isDefault'
         label='Make default'
-        description='The remote starts with this one.'
+        description='The remote starts with this one'
       />
     </Section>
   )

@@ -33,13 +33,13 @@ export function MediaCenterForm ({ mediaCenter }) {
     const isSameAddress = fields.host === mediaCenter?.host && fields.port === mediaCenter.port
     const apiVersion = connectionTest.result ?? (isSameAddress ? mediaCenter.apiVersion : null)
     await dispatch(saveMediaCenter({ ...fields, id: mediaCenter?.id, apiVersion }))
-    dispatch(showToast(`Saved ${fields.name}`))
+    dispatch(showToast('Media center saved'))
     closePage()
   })
 
   async function handleDelete () {
     await dispatch(deleteMediaCenter(mediaCenter.id))
-    dispatch(showToast(`Deleted ${mediaCenter.name}`))
+    dispatch(showToast('Media center deleted'))
     closePage()
   }
 

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useTheme } from 'react-native-paper'
 import { useSelector } from 'react-redux'
 
@@ -7,15 +7,22 @@ import { selectUsageCounts } from '#app/store/preferences.js'
 import { spacing } from '#app/styles/metrics.js'
 
 const COUNTS = [
-  { countName: 'plays', label: 'Plays' },
-  { countName: 'casts', label: 'Casts' },
+  { countName: 'plays', label: 'Played on phone' },
+  { countName: 'casts', label: 'Played on the TV' },
   { countName: 'failedRequests', label: 'Failed requests' }
 ]
+
+const MIN_TILE_WIDTH = 88
 
 export function UsageCounts () {
   const { colors } = useTheme()
   const usageCounts = useSelector(selectUsageCounts)
-  const tileColors = { backgroundColor: colors.raisedSurface, borderColor: colors.border }
+  const { fontScale } = useWindowDimensions()
+  const tileStyle = {
+    flexBasis: MIN_TILE_WIDTH * fontScale,
+    backgroundColor: colors.raisedSurface,
+    borderColor: colors.border
+  }
 
   return (
     <View style={styles.container}>
@@ -25,7 +32,7 @@ export function UsageCounts () {
             key={countName}
             accessible
             aria-label={`${label}: ${usageCounts[countName]}`}
-            style={[styles.tile, tileColors]}
+            style={[styles.tile, tileStyle]}
           >
             <Text variant='title'>{usageCounts[countName]}</Text>
             <Text variant='metadata' color='secondaryText'>{label}</Text>

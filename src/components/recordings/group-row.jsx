@@ -37,7 +37,9 @@ export const GroupRow = memo(function GroupRow ({
         onPress={() => onOpen(id)}
       >
         {Boolean(episodeLabel) && <Text variant='secondary' numberOfLines={1}>{episodeLabel}</Text>}
-        <Text variant='metadata'>{joinLabels(channelName, formatDay(programStart, today))}</Text>
+        <Text variant='metadata' numberOfLines={1}>
+          {joinLabels(formatDay(programStart, today), channelName)}
+        </Text>
       </ListRow>
     )
   }

@@ -22,6 +22,7 @@ export function StopRecordingDialog ({ recording, onDismiss }) {
       destructive
       title='Stop recording?'
       message={`${formatRecordingName(recording)} ends here. What was recorded so far is kept.`}
+      cancelLabel='Keep recording'
       confirmLabel='Stop'
       loading={stopRequest.isLoading}
       errorMessage={stopRequest.error?.message}

@@ -37,15 +37,15 @@ export function ConflictChoice ({ conflictIds, initialAiringsById, onClose }) {
     <ConfirmDialog
       visible
       title='No tuner free'
-      message={`${subject} cannot be recorded as planned. Choose one airing to give up.`}
+      message={`${subject} cannot be recorded as planned. Choose one program not to record.`}
       cancelLabel='Later'
-      confirmLabel='Give up'
+      confirmLabel='Do not record'
       loading={cancellation.isPending}
       errorMessage={cancellation.error?.message}
       onConfirm={() => cancellation.run()}
       onDismiss={onClose}
     >
-      <View role='radiogroup' aria-label='Program to give up' style={styles.options}>
+      <View role='radiogroup' aria-label='Program not to record' style={styles.options}>
         {airings.map((airing) => (
           <ConflictOption
             key={airing.programId}

@@ -1,6 +1,6 @@
 import { ConflictChoice } from './conflict-choice.jsx'
 
-/** Asks which program to give up. `prompt` is the `conflictPrompt` of `usePlanChanges`. */
+/** Asks which program to cancel. `prompt` is the `conflictPrompt` of `usePlanChanges`. */
 export function ConflictDialog ({ prompt: { question, close } }) {
   if (!question) return null
   return (

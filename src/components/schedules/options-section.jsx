@@ -1,3 +1,5 @@
+import { View } from 'react-native'
+
 import { FormSegmentedField } from '#app/components/common/form-segmented-field.jsx'
 import { FormSwitchRow } from '#app/components/common/form-switch-row.jsx'
 import { Section } from '#app/components/common/section.jsx'
@@ -30,17 +32,19 @@ export function OptionsSection ({ schedule, form }) {
           options={PRIORITY_OPTIONS}
         />
       </LockableField>
-      {schedule.type !== 'once' && (
-        <LockableField schedule={schedule} name='skipDuplicates' label='Repeats'>
-          <FormSwitchRow
-            control={control}
-            name='skipDuplicates'
-            label='Skip repeats'
-            description='Record each episode only once'
-          />
-        </LockableField>
-      )}
-      <FormSwitchRow control={control} name='isActive' label='Active' />
+      <View>
+        {schedule.type !== 'once' && (
+          <LockableField schedule={schedule} name='skipDuplicates' label='Repeats'>
+            <FormSwitchRow
+              control={control}
+              name='skipDuplicates'
+              label='Skip repeats'
+              description='Record each episode only once'
+            />
+          </LockableField>
+        )}
+        <FormSwitchRow control={control} name='isActive' label='Active' />
+      </View>
     </Section>
   )
 }

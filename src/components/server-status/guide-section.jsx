@@ -19,7 +19,7 @@ export function GuideSection ({ guide }) {
   return (
     <Section title='Guide' gap={spacing.sm}>
       <DetailRow label='Updated' value={lastImportAt ? formatAge(lastImportAt, now) : 'Never'} />
-      <DetailRow label='Holds' value={formatCount(programCount, 'program')} />
+      <DetailRow label='Lists' value={formatCount(programCount, 'program')} />
       <DetailRow label='Until' value={lastProgramStop && formatDayAndTime(lastProgramStop, now)} />
       {lastProgramStop && isPast(lastProgramStop) && (
         <InlineMessage severity='warning' message='The guide has run out. Check its source.' />

@@ -32,13 +32,13 @@ export function ServerForm ({ server }) {
     const { kind } = detectedServer
     const serverId = await dispatch(saveServer({ ...fields, id: server?.id, kind }))
     if (isActive) await dispatch(activateServer(serverId))
-    dispatch(showToast(`Saved ${fields.name}`))
+    dispatch(showToast('Server saved'))
     closePage()
   })
 
   async function handleDelete () {
     await dispatch(deleteServer(server.id))
-    dispatch(showToast(`Deleted ${server.name}`))
+    dispatch(showToast('Server deleted'))
     closePage()
   }
 

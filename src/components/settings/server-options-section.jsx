@@ -14,7 +14,7 @@ export function ServerOptionsSection ({ control, kind, isActiveServer }) {
           control={control}
           name='isActive'
           label='Make active'
-          description='The app shows one server at a time.'
+          description='The app shows one server at a time'
         />
       )}
       {canStream && (
@@ -22,7 +22,7 @@ export function ServerOptionsSection ({ control, kind, isActiveServer }) {
           control={control}
           name='prefersStreaming'
           label='Stream from the server'
-          description='For players that cannot open network shares.'
+          description='For players that cannot open network shares'
         />
       )}
     </Section>
