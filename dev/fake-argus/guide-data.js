@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto'
 
-import { addHours, roundToNearestMinutes } from 'date-fns'
+import { addHours } from 'date-fns'
 
+const HALF_HOUR_MS = 30 * 60_000
 const PAST_HOURS = 3 * 24
 const FUTURE_HOURS = 8 * 24
 const EPISODES_PER_SEASON = 8
@@ -50,7 +51,8 @@ const LINEUP = [
 
 /** Creates channels, groups and one-hour programs. Those on air have 30 minutes or more left. */
 export function createGuideData (now) {
-  const currentStart = roundToNearestMinutes(now, { nearestTo: 30, roundingMethod: 'floor' })
+  // date-fns rounds in local time, which is ambiguous in the hour that the end of DST repeats.
+  const currentStart = new Date(now.getTime() - now.getTime() % HALF_HOUR_MS)
   const firstStart = addHours(currentStart, -PAST_HOURS)
   const channels = LINEUP.map(createChannel)
 
