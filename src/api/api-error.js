@@ -5,6 +5,8 @@
  * - `unreachable`: network failure or timeout
  * - `unexpected_response`: the response does not follow the protocol
  * - `unsupported_version`: the server is too old or too new
+ * - `command_failed`: Kodi answered a call with a JSON-RPC error
+ * - `playback_failed`: Kodi did not start playing the file
  */
 export class ApiError extends Error {
   constructor ({ code, message, fieldErrors = [] }) {

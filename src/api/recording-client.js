@@ -40,11 +40,8 @@ export function createRecordingClient ({ kind, host, port, username, password })
 export async function detectServer (connection) {
   try {
     return await Promise.any(Object.keys(SERVER_KINDS).map((kind) => pingAsKind(connection, kind)))
-  } catch ({ errors }) {
-    const [specificError] = SPECIFIC_ERROR_CODES.flatMap((code) =>
-      errors.filter((error) => error.code === code)
-    )
-    throw specificError ?? createWrongServerError(connection)
+  } catch (aggregateError) {
+    throw findMostSpecificError(aggregateError.errors) ?? createWrongServerError(connection)
   }
 }
 
@@ -53,6 +50,13 @@ async function pingAsKind (connection, kind) {
   // Some devices answer every path with 200 and JSON.
   if (!serverInfo?.name || !serverInfo.version) throw createWrongServerError(connection)
   return { kind, name: serverInfo.name, version: serverInfo.version }
+}
+
+function findMostSpecificError (errors) {
+  for (const code of SPECIFIC_ERROR_CODES) {
+    const error = errors.find((candidate) => candidate.code === code)
+    if (error) return error
+  }
 }
 
 function createWrongServerError (connection) {

@@ -6,8 +6,8 @@ export function useDisplayedPosition (player) {
 
   useEffect(() => {
     if (player.isPaused) return
-    const timer = setTimeout(() => setAdvancedPlayer(player), 1000)
-    return () => clearTimeout(timer)
+    const timeoutId = setTimeout(() => setAdvancedPlayer(player), 1000)
+    return () => clearTimeout(timeoutId)
   }, [player])
 
   return advancedPlayer === player ? player.positionSec + 1 : player.positionSec

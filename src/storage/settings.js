@@ -16,7 +16,7 @@ const SETTINGS_KEY = 'settings'
  * @typedef {{
  *   file: string, title: string, subtitle?: string, serverId: string, recordingId?: string,
  *   wasGrowing: boolean
- * }} LastCast
+ * }} LastCast `file` is the URL as Kodi reports it. `wasGrowing`: the recording had not ended.
  * @typedef {{ id: string, serverId: string, uncPrefix: string, replaceWith: string }} ShareMapping
  */
 export const DEFAULT_SETTINGS = {

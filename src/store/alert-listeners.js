@@ -31,10 +31,10 @@ async function trackOwnSave ({ meta }, { getState, take, extra: { deviceAdapters
   const serverId = selectActiveServerId(getState())
   const ownSave = { requestId, savedAt: new Date().toISOString(), scheduleId, name }
 
-  const [[result]] = await Promise.all([
-    take((action) => action.meta?.requestId === requestId),
-    writeOwnSave(keyValueStorage, serverId, ownSave)
-  ])
+  // The request can settle during the write, so the wait for its result starts first.
+  const requestSettled = take((action) => action.meta?.requestId === requestId)
+  await writeOwnSave(keyValueStorage, serverId, ownSave)
+  const [result] = await requestSettled
 
   if (result.meta.requestStatus === 'fulfilled') {
     const { id, lastModified } = result.payload

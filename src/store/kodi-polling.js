@@ -22,7 +22,7 @@ export function startKodiPolling () {
   return (dispatch, getState) => {
     const connectionId = selectKodiConnectionId(getState())
     let isStopped = false
-    let timer
+    let timeoutId
 
     async function pollStatus () {
       const { status, error } = await dispatch(requestStatus())
@@ -31,19 +31,19 @@ export function startKodiPolling () {
       if (status) {
         dispatch(storeKodiStatus(status))
         dispatch(saveChangedVersion(formatVersion(status.version)))
-        timer = setTimeout(pollStatus, POLL_INTERVAL_MS)
+        timeoutId = setTimeout(pollStatus, POLL_INTERVAL_MS)
       } else if (REFUSAL_CODES.includes(error.code)) {
         dispatch(pollFailed({ error, retryAtMs: null }))
       } else {
         dispatch(pollFailed({ error, retryAtMs: Date.now() + RETRY_INTERVAL_MS }))
-        timer = setTimeout(pollStatus, RETRY_INTERVAL_MS)
+        timeoutId = setTimeout(pollStatus, RETRY_INTERVAL_MS)
       }
     }
 
     pollStatus()
     return function stopPolling () {
       isStopped = true
-      clearTimeout(timer)
+      clearTimeout(timeoutId)
       dispatch(pollingStopped())
     }
   }

@@ -50,6 +50,7 @@ export function tuneChannel (channelId) {
 export function stopLiveSession () {
   return async (dispatch, getState, { liveStreamQueue }) => {
     dispatch(sessionStopped())
+    // An empty task settles after the queued one that holds the stream.
     await liveStreamQueue(() => {})
   }
 }

@@ -63,6 +63,6 @@ export function formatMinutes (minuteCount) {
 }
 
 /** Orders objects with an ISO 8601 `start`, earliest first. */
-export function compareByStart (a, b) {
-  return Date.parse(a.start) - Date.parse(b.start)
+export function compareByStart (first, second) {
+  return Date.parse(first.start) - Date.parse(second.start)
 }

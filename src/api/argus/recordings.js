@@ -25,7 +25,7 @@ export async function listRecordings (connection, { endedAfter } = {}) {
   return summaries
     .map((summary) => toRecording(connection, summary, activeById.get(summary.RecordingId)))
     .filter(({ status, stop }) => status !== 'recording' && isRecent(stop))
-    .sort((a, b) => compareByStart(b, a))
+    .sort((first, second) => compareByStart(second, first))
 }
 
 export async function getRecording (connection, { recordingId }) {

@@ -28,7 +28,7 @@ export async function listSchedules (connection, cache) {
 
   return storedSchedules
     .map((stored) => toSchedule(stored, context))
-    .sort((a, b) => a.name.localeCompare(b.name))
+    .sort((first, second) => first.name.localeCompare(second.name))
 }
 
 export async function getSchedule (connection, { scheduleId }) {

@@ -15,7 +15,9 @@ export async function searchPrograms (connection, { query }) {
     fetchPlan(connection)
   ])
   // Each title costs one request. The shortest titles are the closest to the query.
-  const closestTitles = titles.sort((a, b) => a.length - b.length).slice(0, MAX_SEARCHED_TITLES)
+  const closestTitles = titles
+    .sort((first, second) => first.length - second.length)
+    .slice(0, MAX_SEARCHED_TITLES)
   const airingsByTitle = await mapConcurrently(closestTitles, (title) =>
     fetchAirings(connection, title)
   )

@@ -1,6 +1,6 @@
 import { ApiError } from '#app/api/api-error.js'
 
-const MINIMUM_MAJOR_VERSION = 13
+const MIN_MAJOR_VERSION = 13
 
 /**
  * Kodi's application version. `JSONRPC.Version` cannot replace it: Kodi 12 to 16 all report 6.
@@ -12,8 +12,8 @@ const MINIMUM_MAJOR_VERSION = 13
  * @throws {ApiError} With code `unsupported_version`.
  */
 export function assertSupportedVersion ({ major }) {
-  if (major < MINIMUM_MAJOR_VERSION) {
-    const message = `Media center ${MINIMUM_MAJOR_VERSION} or later required`
+  if (major < MIN_MAJOR_VERSION) {
+    const message = `Media center ${MIN_MAJOR_VERSION} or later required`
     throw new ApiError({ code: 'unsupported_version', message })
   }
 }
