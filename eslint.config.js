@@ -14,7 +14,8 @@ const LAYERS = [
   { directories: ['hooks', 'styles'], allowsReact: true },
   { directories: ['store'], allowsReact: true },
   { directories: DOMAIN_DIRECTORIES, allowsReact: false },
-  { directories: ['api', 'storage'], allowsReact: false }
+  { directories: ['api', 'storage'], allowsReact: false },
+  { directories: ['utils'], allowsReact: false }
 ]
 
 const DEV_IMPORTS = {

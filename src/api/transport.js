@@ -21,6 +21,11 @@ export function formatOrigin (connection) {
   return `http://${formatAddress(connection)}`
 }
 
+/** Returns the message for a response that does not follow the server's protocol. */
+export function describeUnexpectedResponse (connection, httpStatus) {
+  return `Unexpected answer from ${formatAddress(connection)} (HTTP ${httpStatus})`
+}
+
 /**
  * Sends one request and resolves with the axios response of any status but 401.
  *

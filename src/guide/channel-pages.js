@@ -1,3 +1,5 @@
+import { splitIntoChunks } from '#app/utils/collections.js'
+
 // Fixed page boundaries give a request the same cache key at every scroll position.
 const CHANNELS_PER_PAGE = 25
 
@@ -11,11 +13,10 @@ const CHANNELS_PER_PAGE = 25
  * @returns {ChannelPage[]}
  */
 export function splitIntoPages (channels) {
-  const pages = []
-  for (let index = 0; index < channels.length; index += CHANNELS_PER_PAGE) {
-    pages.push({ startIndex: index, channels: channels.slice(index, index + CHANNELS_PER_PAGE) })
-  }
-  return pages
+  return splitIntoChunks(channels, CHANNELS_PER_PAGE).map((pageChannels, pageIndex) => ({
+    startIndex: pageIndex * CHANNELS_PER_PAGE,
+    channels: pageChannels
+  }))
 }
 
 /** Returns the page that contains the row at `rowIndex`. */

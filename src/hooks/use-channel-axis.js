@@ -2,6 +2,7 @@ import { useLayoutEffect, useRef, useState } from 'react'
 import { useWindowDimensions } from 'react-native'
 
 import { COMPACT_MAX_FONT_SCALE } from '#app/styles/metrics.js'
+import { clamp } from '#app/utils/clamp.js'
 
 const BASE_ROW_HEIGHT = 64
 const OVERSCAN_ROW_COUNT = 5
@@ -12,7 +13,7 @@ const OVERSCAN_ROW_COUNT = 5
  */
 export function useChannelAxis ({ rowCount, groupId }) {
   const { height, fontScale } = useWindowDimensions()
-  const rowScale = Math.min(Math.max(fontScale, 1), COMPACT_MAX_FONT_SCALE)
+  const rowScale = clamp(fontScale, 1, COMPACT_MAX_FONT_SCALE)
   const rowHeight = Math.round(BASE_ROW_HEIGHT * rowScale)
 
   const scrollViewRef = useRef(null)

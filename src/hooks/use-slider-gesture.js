@@ -1,5 +1,7 @@
 import { useRef, useState } from 'react'
 
+import { clamp } from '#app/utils/clamp.js'
+
 /**
  * Tracks a tap or drag across the view that receives `responderProps`; its children must ignore
  * touches. `fraction` runs from 0 to 1 from the touch until the promise of `onRelease(fraction)`
@@ -11,7 +13,7 @@ export function useSliderGesture (onRelease) {
 
   function getFraction ({ nativeEvent: { pageX } }) {
     const { left, width } = boundsRef.current
-    return Math.min(Math.max((pageX - left) / width, 0), 1)
+    return clamp((pageX - left) / width, 0, 1)
   }
 
   function handleLayout ({ nativeEvent: { layout } }) {

@@ -41,6 +41,7 @@ export function encodeForPlayer (url) {
   return SMB_SCHEME + [authority, ...segments.map(encodeURIComponent)].join('/')
 }
 
-function splitPath (path) {
+/** Returns the non-empty segments of `path`, which can use either kind of slash. */
+export function splitPath (path) {
   return path.split(/[\\/]/).filter(Boolean)
 }

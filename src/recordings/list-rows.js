@@ -1,4 +1,5 @@
 import { foldText } from '#app/formatting/fold-text.js'
+import { groupByKey } from '#app/utils/collections.js'
 
 /**
  * @typedef {import('#app/api/generated-types').components['schemas']['Recording']} Recording
@@ -27,14 +28,9 @@ export function filterRecordings (recordings, { channelId, text }) {
  * @returns {RecordingGroup[]}
  */
 export function groupRecordings (recordings, sortOrder) {
-  const groupsByTitle = new Map()
-  for (const recording of sortOrder === 'oldest' ? recordings.toReversed() : recordings) {
-    const { title } = recording
-    if (!groupsByTitle.has(title)) groupsByTitle.set(title, { title, recordings: [] })
-    groupsByTitle.get(title).recordings.push(recording)
-  }
-
-  const groups = [...groupsByTitle.values()]
+  const orderedRecordings = sortOrder === 'oldest' ? recordings.toReversed() : recordings
+  const recordingsByTitle = groupByKey(orderedRecordings, ({ title }) => title)
+  const groups = Array.from(recordingsByTitle, ([title, recordings]) => ({ title, recordings }))
   if (sortOrder !== 'title') return groups
   return groups.sort((first, second) => titleCollator.compare(first.title, second.title))
 }

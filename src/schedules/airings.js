@@ -1,3 +1,5 @@
+import { groupByKey } from '#app/utils/collections.js'
+
 /** @typedef {import('#app/api/generated-types').components['schemas']} Schemas */
 
 /**
@@ -13,10 +15,5 @@ export function indexAirings (airings = []) {
  * @param {Schemas['UpcomingRecording'][]} [airings]
  */
 export function groupAiringsBySchedule (airings = []) {
-  const groups = new Map()
-  for (const airing of airings) {
-    if (!groups.has(airing.scheduleId)) groups.set(airing.scheduleId, [])
-    groups.get(airing.scheduleId).push(airing)
-  }
-  return groups
+  return groupByKey(airings, ({ scheduleId }) => scheduleId)
 }

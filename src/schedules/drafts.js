@@ -1,12 +1,10 @@
 import { format, getDay } from 'date-fns'
 
 import { getDeviceTimeZone } from '#app/api/device-time-zone.js'
+import { ALL_DAYS, truncateName } from '#app/api/schedule-limits.js'
 import { completeWindow } from './time-window.js'
 
 /** @typedef {import('#app/api/generated-types').components['schemas']} Schemas */
-
-export const MAX_NAME_LENGTH = 80
-export const ALL_DAYS = [0, 1, 2, 3, 4, 5, 6]
 
 /**
  * Returns a new schedule with the default options.
@@ -42,7 +40,7 @@ export function createDraft (overrides) {
  */
 export function createSeriesDraft ({ title, channelId }) {
   return createDraft({
-    name: truncateName(title),
+    name: truncateName(title).trim(),
     type: 'series',
     titleRule: title,
     titleMatch: 'exact',
@@ -75,7 +73,7 @@ export function createCustomDraft (program) {
  */
 export function createTitleSearchDraft (text) {
   const titleRule = text.trim()
-  return createDraft({ name: truncateName(`Titles with “${titleRule}”`), titleRule })
+  return createDraft({ name: truncateName(`Titles with “${titleRule}”`).trim(), titleRule })
 }
 
 /**
@@ -84,9 +82,4 @@ export function createTitleSearchDraft (text) {
  */
 export function createCopyDraft ({ id, lastModified, nextRunAt, readOnlyValues, ...settings }) {
   return createDraft(settings)
-}
-
-// Cuts by code point, as the server counts, so that no surrogate pair is split.
-function truncateName (text) {
-  return [...text].slice(0, MAX_NAME_LENGTH).join('').trim()
 }

@@ -1,6 +1,8 @@
 import { z } from 'zod'
 
-import { MAX_NAME_LENGTH } from './drafts.js'
+import {
+  MAX_KEEP_VALUE, MAX_NAME_LENGTH, MAX_PADDING_MIN, MAX_TITLE_RULE_LENGTH
+} from '#app/api/schedule-limits.js'
 import { findChanges, parseFormValues } from './form-values.js'
 
 /** @typedef {import('#app/api/generated-types').components['schemas']} Schemas */
@@ -8,9 +10,10 @@ import { findChanges, parseFormValues } from './form-values.js'
 const MATCH_FIELDS = ['titleRule', 'days', 'windowStart', 'windowEnd']
 const FRACTION_MESSAGE = 'Enter a whole number'
 
-const paddingSchema = z.number('Enter 0 to 60 minutes').int(FRACTION_MESSAGE).min(0).max(60)
-const keepValueSchema = z.number('Enter a number from 1 to 999')
-  .int(FRACTION_MESSAGE).min(1).max(999)
+const paddingSchema = z.number(`Enter 0 to ${MAX_PADDING_MIN} minutes`)
+  .int(FRACTION_MESSAGE).min(0).max(MAX_PADDING_MIN)
+const keepValueSchema = z.number(`Enter a number from 1 to ${MAX_KEEP_VALUE}`)
+  .int(FRACTION_MESSAGE).min(1).max(MAX_KEEP_VALUE)
 
 const fieldsSchema = z.object({
   name: z.string()
@@ -19,7 +22,9 @@ const fieldsSchema = z.object({
       (name) => [...name].length <= MAX_NAME_LENGTH,
       `Use at most ${MAX_NAME_LENGTH} characters`
     ),
-  titleRule: z.string().min(1, 'Enter a title to match').max(500, 'Use at most 500 characters'),
+  titleRule: z.string()
+    .min(1, 'Enter a title to match')
+    .max(MAX_TITLE_RULE_LENGTH, `Use at most ${MAX_TITLE_RULE_LENGTH} characters`),
   preMin: paddingSchema,
   postMin: paddingSchema,
   keepValue: keepValueSchema.nullable()

@@ -1,4 +1,4 @@
-import { ALL_DAYS } from './drafts.js'
+import { ALL_DAYS } from '#app/api/schedule-limits.js'
 
 /** @typedef {import('#app/api/generated-types').components['schemas']} Schemas */
 

@@ -1,10 +1,12 @@
 import { z } from 'zod'
 
+import { splitPath } from '#app/playback/share-urls.js'
+
 const uncPrefixSchema = z
   .string()
   .trim()
   .regex(/^[\\/]{2}[^\\/:?\s]+([\\/]|$)/, String.raw`Enter a network path such as \\nas\tv`)
-  .transform((text) => ['\\', ...text.split(/[\\/]/).filter(Boolean)].join('\\'))
+  .transform(normalizeUncPath)
 
 const shareUrlSchema = z
   .string()
@@ -12,7 +14,7 @@ const shareUrlSchema = z
   .regex(/^smb:\/\/[^\\/\s]+([\\/]|$)/i, 'Enter an address such as smb://nas/tv')
   // Share mappings are stored unencrypted.
   .refine((text) => !/^smb:\/\/[^/]*:[^/]*@/i.test(text), 'Save the password in Kodi or the player')
-  .transform((text) => ['smb:/', ...text.split(/[\\/]/).filter(Boolean).slice(1)].join('/'))
+  .transform(normalizeShareUrl)
 
 /**
  * Returns the schema of a share mapping, which normalizes slashes and the URL scheme.
@@ -26,4 +28,13 @@ export function createShareMappingSchema (otherMappings) {
     uncPrefix: uncPrefixSchema.refine(isUnused, 'Another mapping already has this path'),
     replaceWith: shareUrlSchema
   })
+}
+
+function normalizeUncPath (path) {
+  return '\\\\' + splitPath(path).join('\\')
+}
+
+function normalizeShareUrl (url) {
+  const path = url.replace(/^smb:/i, '')
+  return `smb://${splitPath(path).join('/')}`
 }

@@ -1,6 +1,7 @@
 import { differenceInDays } from 'date-fns'
 import pLimit from 'p-limit'
 
+import { splitIntoChunks } from '#app/utils/collections.js'
 import { getServerKey } from './server-data.js'
 import { listKeys, parseValue, readValue, serializeValue } from './versioned-values.js'
 
@@ -22,7 +23,7 @@ const runExclusively = pLimit(1)
  */
 export function writeSavedResponse (keyValueStorage, { data, canExpire, ...responseId }) {
   const isList = Array.isArray(data)
-  const chunks = splitIntoChunks(isList ? data : [data])
+  const chunks = splitIntoChunks(isList ? data : [data], ITEMS_PER_CHUNK)
   const header = { savedAt: new Date().toISOString(), canExpire, isList, chunkCount: chunks.length }
   const chunkKeys = getChunkKeys(responseId, header)
   const entries = chunks.map((chunk, index) => [chunkKeys[index], serializeValue(chunk)])
@@ -81,12 +82,4 @@ function getChunkKeys ({ serverId, cacheKey }, { chunkCount }) {
   return Array.from({ length: chunkCount }, (_, index) =>
     getServerKey(serverId, `response-chunks/${cacheKey}/${index}`)
   )
-}
-
-function splitIntoChunks (items) {
-  const chunks = []
-  for (let index = 0; index < items.length; index += ITEMS_PER_CHUNK) {
-    chunks.push(items.slice(index, index + ITEMS_PER_CHUNK))
-  }
-  return chunks
 }

@@ -1,3 +1,4 @@
+import { splitIntoChunks } from '#app/utils/collections.js'
 import { listKeys } from './versioned-values.js'
 
 // SQLite before Android 12 accepts at most 999 parameters in a statement.
@@ -11,7 +12,7 @@ export function getServerKey (serverId, name) {
 /** Deletes every value whose key comes from `getServerKey` with `serverId`. */
 export async function deleteServerData (keyValueStorage, serverId) {
   const keys = await listKeys(keyValueStorage, getServerKey(serverId, ''))
-  for (let index = 0; index < keys.length; index += KEYS_PER_DELETION) {
-    await keyValueStorage.removeMany(keys.slice(index, index + KEYS_PER_DELETION))
+  for (const chunk of splitIntoChunks(keys, KEYS_PER_DELETION)) {
+    await keyValueStorage.removeMany(chunk)
   }
 }

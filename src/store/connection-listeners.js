@@ -7,7 +7,7 @@ import {
 import { countUsage } from './preferences.js'
 import { refetchServerData, serverApi } from './server-api.js'
 import {
-  markServerReached, selectActiveServer, selectActiveServerId, serverSaved
+  hasActiveServerChanged, markServerReached, selectActiveServer, selectActiveServerId, serverSaved
 } from './servers.js'
 
 const LAST_OK_PRECISION_SEC = 60
@@ -16,8 +16,7 @@ const LAST_OK_PRECISION_SEC = 60
 export function listenForConnectionChanges (startListening) {
   // The reset also discards the responses of requests that are still in flight.
   startListening({
-    predicate: (action, state, previousState) =>
-      selectActiveServerId(state) !== selectActiveServerId(previousState),
+    predicate: hasActiveServerChanged,
     effect: (action, { dispatch }) => {
       dispatch(serverApi.util.resetApiState())
       dispatch(connectionReset())

@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit'
 
-import { selectPlayingCast, selectPlayingRecording } from './kodi-now-playing.js'
+import { selectPlayingCast, selectPlayingFile, selectPlayingRecording } from './kodi-now-playing.js'
 import { pollingStopped } from './kodi-polling.js'
 import { selectKodiPlayer } from './kodi.js'
 import { saveRecordingProgress } from './playback.js'
@@ -22,12 +22,12 @@ const selectPlayback = createSelector(
 export function listenForKodiProgress (startListening) {
   let lastReport = null
 
-  function reportProgress ({ recording, player, cast }, minimumDistanceSec) {
+  function reportProgress ({ recording, player, cast }, minDistanceSec) {
     return async (dispatch) => {
       const { positionSec } = player
       const isFirstReport = lastReport?.recordingId !== recording.id
       const distanceSec = isFirstReport ? Infinity : Math.abs(positionSec - lastReport.positionSec)
-      if (distanceSec < minimumDistanceSec) return
+      if (distanceSec < minDistanceSec) return
 
       lastReport = { recordingId: recording.id, positionSec }
       // The TV may have stayed paused while the recording was watched further on the phone.
@@ -47,8 +47,7 @@ export function listenForKodiProgress (startListening) {
       const previousPlayback = selectPlayback(getOriginalState())
       const playback = selectPlayback(getState())
 
-      const playingFile = selectKodiPlayer(getState())?.file
-      if (previousPlayback && previousPlayback.player.file !== playingFile) {
+      if (previousPlayback && previousPlayback.player.file !== selectPlayingFile(getState())) {
         dispatch(reportProgress(previousPlayback, FINAL_SAVE_DISTANCE_SEC))
         lastReport = null
       }

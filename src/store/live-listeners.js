@@ -3,7 +3,7 @@ import { isAnyOf } from '@reduxjs/toolkit'
 import { selectHasCastStopped } from './live-playback.js'
 import { sessionStopped, tuningStarted } from './live-session.js'
 import { holdLiveStream } from './live-stream.js'
-import { selectActiveServerId } from './servers.js'
+import { hasActiveServerChanged } from './servers.js'
 
 // Long enough to continue on another player, and for a poll to report why Kodi stopped.
 const STOPPED_CAST_TIMEOUT_MS = 45_000
@@ -21,8 +21,7 @@ export function listenForLiveSession (startListening) {
   })
 
   startListening({
-    predicate: (action, state, previousState) =>
-      selectActiveServerId(state) !== selectActiveServerId(previousState),
+    predicate: hasActiveServerChanged,
     effect: (action, { dispatch }) => dispatch(sessionStopped())
   })
 

@@ -1,12 +1,11 @@
 import { removeCredentials } from '#app/api/kodi/remove-credentials.js'
-import { SERVER_KINDS } from '#app/api/recording-client.js'
 import { castToMediaCenter } from './kodi-cast.js'
 import { selectPlayingFile } from './kodi-now-playing.js'
 import { selectCurrentMediaCenter, selectIsKodiConnected } from './kodi.js'
 import { playerChanged, selectLiveSession, stopLiveSession } from './live-session.js'
 import { selectMediaCenters } from './media-centers.js'
 import { playOnPhone } from './playback.js'
-import { selectActiveServer } from './servers.js'
+import { selectCapabilities } from './servers.js'
 import { showToast } from './toast.js'
 
 const PHONE_PLAYER_ID = 'phone'
@@ -31,12 +30,7 @@ export function selectCastTarget (state) {
 
 /** Selects true while a media center plays a stream that this phone keeps alive. */
 export function selectIsKeepingCastAlive (state) {
-  return selectCastTarget(state) !== undefined && selectNeedsKeepAlive(state)
-}
-
-function selectNeedsKeepAlive (state) {
-  const server = selectActiveServer(state)
-  return server !== undefined && SERVER_KINDS[server.kind].capabilities.needsLiveStreamKeepAlive
+  return selectCastTarget(state) !== undefined && selectCapabilities(state).needsLiveStreamKeepAlive
 }
 
 /** Opens the stream in an external player. Rejects as `playOnPhone` does. */
@@ -81,7 +75,7 @@ function runWithKeepAlive (media, startPlayback) {
 /** Keeps the stream's poll running in the background, if the server needs it. Never rejects. */
 function startBackgroundKeepAlive (channelName) {
   return async (dispatch, getState, { deviceAdapters: { foregroundService, notifications } }) => {
-    if (!selectNeedsKeepAlive(getState())) return
+    if (!selectCapabilities(getState()).needsLiveStreamKeepAlive) return
 
     try {
       // Without the permission the service runs, but its Stop action is hidden.

@@ -1,6 +1,7 @@
 import { v4 as createUuid } from '@lukeed/uuid'
 import { createAction } from '@reduxjs/toolkit'
 
+import { SERVER_KINDS } from '#app/api/recording-client.js'
 import { formatAddress } from '#app/api/transport.js'
 import { deleteServerData } from '#app/storage/server-data.js'
 import { findActiveServer } from '#app/storage/settings.js'
@@ -8,11 +9,23 @@ import { evictClient } from './clients.js'
 import { writePassword } from './passwords.js'
 import { updateSettings, upsertItem } from './settings.js'
 
+const NO_CAPABILITIES = {}
+
 export const selectServers = (state) => state.settings.servers
 export const selectActiveServer = (state) => findActiveServer(state.settings)
 export const selectActiveServerId = (state) => selectActiveServer(state)?.id
 
+export function selectCapabilities (state) {
+  const server = selectActiveServer(state)
+  return server ? SERVER_KINDS[server.kind].capabilities : NO_CAPABILITIES
+}
+
 export const serverSaved = createAction('servers/serverSaved')
+
+/** A `predicate` for `startListening`. */
+export function hasActiveServerChanged (action, state, previousState) {
+  return selectActiveServerId(state) !== selectActiveServerId(previousState)
+}
 
 /**
  * Creates or updates a server and resolves with its id, which changes with its address. The first

@@ -1,5 +1,5 @@
 import { ApiError } from '#app/api/api-error.js'
-import { formatAddress, sendRequest } from '#app/api/transport.js'
+import { describeUnexpectedResponse, sendRequest } from '#app/api/transport.js'
 
 const BASE_PATH = '/api/v1'
 const STATUSES_WITHOUT_BODY = [202, 204]
@@ -22,6 +22,6 @@ export async function requestJson (connection, request) {
   }
   throw new ApiError({
     code: 'unexpected_response',
-    message: `Unexpected answer from ${formatAddress(connection)} (HTTP ${status})`
+    message: describeUnexpectedResponse(connection, status)
   })
 }

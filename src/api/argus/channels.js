@@ -34,6 +34,10 @@ export function fetchChannels (connection) {
   return getJson(connection, 'Scheduler/Channels/Television', { visibleOnly: 'False' })
 }
 
+export function findChannel (channels, channelId) {
+  return channels.find((channel) => channel.ChannelId === channelId)
+}
+
 export function isTelevisionChannel (channel) {
   return channel.ChannelType === TELEVISION_CHANNEL_TYPE
 }

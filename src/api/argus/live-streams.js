@@ -2,7 +2,7 @@ import { startOfSecond } from 'date-fns'
 
 import { ApiError } from '#app/api/api-error.js'
 import { formatAddress } from '#app/api/transport.js'
-import { fetchChannels } from './channels.js'
+import { fetchChannels, findChannel } from './channels.js'
 import { toTimestamp } from './dates.js'
 import { createNotFoundError, getJson, postJson } from './request.js'
 
@@ -18,8 +18,7 @@ const LOCAL_RTSP_ORIGIN_PATTERN = /^rtsp:\/\/(?:[\w-]+|127\.0\.0\.1)(?::(\d+))?(
 
 /** @returns {Promise<import('#app/api/generated-types').components['schemas']['LiveStream']>} */
 export async function tuneChannel (connection, { channelId }) {
-  const channels = await fetchChannels(connection)
-  const channel = channels.find(({ ChannelId }) => ChannelId === channelId)
+  const channel = findChannel(await fetchChannels(connection), channelId)
   if (!channel) throw createNotFoundError('channel')
 
   const { LiveStreamResult: result, LiveStream: stream } = await postJson(

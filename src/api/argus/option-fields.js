@@ -1,8 +1,8 @@
+import { MAX_KEEP_VALUE, MAX_PADDING_MIN } from '#app/api/schedule-limits.js'
+import { clamp } from '#app/utils/clamp.js'
+import { findChannel } from './channels.js'
 import { KEEP_UNTIL_MODE, SCHEDULE_PRIORITY } from './schedule-enums.js'
 import { getArguments } from './schedule-rules.js'
-
-const MAX_PADDING_MIN = 60
-const MAX_KEEP_VALUE = 999
 
 /**
  * Converts the padding, keep mode and priority of the server's `Schedule` to the app's fields.
@@ -26,12 +26,11 @@ export function readOptionFields (stored, { channels, defaultPreSec, defaultPost
 
 function findOnlyChannel (stored, channels) {
   const channelIds = getArguments(stored.Rules, 'Channels')
-  if (channelIds.length !== 1) return undefined
-  return channels.find((channel) => channel.ChannelId === channelIds[0])
+  return channelIds.length === 1 ? findChannel(channels, channelIds[0]) : undefined
 }
 
 function readPadding (field, paddingSec) {
-  const paddingMin = clampValue(Math.round(paddingSec / 60), 0, MAX_PADDING_MIN)
+  const paddingMin = clamp(Math.round(paddingSec / 60), 0, MAX_PADDING_MIN)
   const values = { [field]: paddingMin }
   if (paddingMin * 60 === paddingSec) return { values }
 
@@ -48,7 +47,7 @@ function readKeepPolicy ({ KeepUntilMode: mode, KeepUntilValue: count }) {
   }
 
   const keepPolicy = mode === KEEP_UNTIL_MODE.numberOfDays ? 'days' : 'lastN'
-  const values = { keepPolicy, keepValue: clampValue(count, 1, MAX_KEEP_VALUE) }
+  const values = { keepPolicy, keepValue: clamp(count, 1, MAX_KEEP_VALUE) }
   if (mode === KEEP_UNTIL_MODE.numberOfWatchedEpisodes) {
     const text = `All unwatched, and the last ${count} watched`
     return { values, readOnly: { field: 'keepPolicy', text } }
@@ -72,8 +71,4 @@ function readPriority (level) {
     default:
       return { values: { priority: 'normal' } }
   }
-}
-
-function clampValue (value, minimum, maximum) {
-  return Math.min(Math.max(value, minimum), maximum)
 }

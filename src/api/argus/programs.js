@@ -1,4 +1,4 @@
-import { fetchChannels } from './channels.js'
+import { fetchChannels, findChannel } from './channels.js'
 import { compareByStart, formatUrlDate, parseBodyDate } from './dates.js'
 import { parseProgramId, toProgram } from './program-mapping.js'
 import { createNotFoundError, findById, getJson, mapConcurrently, postJson } from './request.js'
@@ -53,8 +53,7 @@ export async function getProgram (connection, { programId }) {
 /** Resolves with the server's `GuideProgram` and its `Channel`, or null when either is unknown. */
 export async function findGuideAiring (connection, programId) {
   const { channelId, guideProgramId } = parseProgramId(programId)
-  const channels = await fetchChannels(connection)
-  const channel = channels.find(({ ChannelId }) => ChannelId === channelId)
+  const channel = findChannel(await fetchChannels(connection), channelId)
   if (!channel) return null
 
   const guideProgram = await findById(connection, 'Guide/Program', guideProgramId)

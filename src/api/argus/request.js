@@ -1,7 +1,7 @@
 import pLimit from 'p-limit'
 
 import { ApiError } from '#app/api/api-error.js'
-import { formatAddress, formatOrigin, sendRequest } from '#app/api/transport.js'
+import { describeUnexpectedResponse, formatOrigin, sendRequest } from '#app/api/transport.js'
 
 const BASE_PATH = '/ArgusTV/'
 const JSON_CONTENT_TYPE = 'application/json; charset=utf-8'
@@ -54,7 +54,7 @@ export async function requestJson (connection, request) {
   }
   throw new ApiError({
     code: status === 404 ? 'not_found' : 'unexpected_response',
-    message: `Unexpected answer from ${formatAddress(connection)} (HTTP ${status})`
+    message: describeUnexpectedResponse(connection, status)
   })
 }
 

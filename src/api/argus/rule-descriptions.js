@@ -1,3 +1,5 @@
+import { findChannel } from './channels.js'
+
 const LABELS_BY_TYPE = {
   AroundTime: 'Starts around',
   CategoryEquals: 'Category is',
@@ -52,8 +54,7 @@ function describeArguments ({ Type: type, Arguments: values }, channels) {
 }
 
 function getChannelName (channels, channelId) {
-  const channel = channels.find(({ ChannelId }) => ChannelId === channelId)
-  return channel?.DisplayName ?? 'a removed channel'
+  return findChannel(channels, channelId)?.DisplayName ?? 'a removed channel'
 }
 
 function splitPascalCase (type) {

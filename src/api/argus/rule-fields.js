@@ -1,9 +1,9 @@
+import { ALL_DAYS } from '#app/api/schedule-limits.js'
 import { describeRule, getRuleDay, getRuleTime } from './rule-descriptions.js'
 import {
   CHANNEL_RULE_TYPES, filterRules, getArguments, isRuleEnabled, omitRules, TITLE_RULE_TYPES
 } from './schedule-rules.js'
 
-const ALL_DAYS = [0, 1, 2, 3, 4, 5, 6]
 const DAY_NAMES = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat']
 const SERIES_RULE_TYPES = ['TitleEquals', 'Channels', 'NewEpisodesOnly']
 const RULE_TYPES_WITH_FIELD = [

@@ -1,10 +1,9 @@
+import { truncateName } from '#app/api/schedule-limits.js'
 import { parseBodyDate, toTimestamp } from './dates.js'
 import { readOptionFields } from './option-fields.js'
 import { getProgramId, willRecord } from './program-mapping.js'
 import { readRuleFields } from './rule-fields.js'
 import { getServerTimeZone } from './time-zones.js'
-
-const MAX_NAME_LENGTH = 80
 
 /**
  * @typedef {import('#app/api/generated-types').components['schemas']} Schemas
@@ -27,16 +26,17 @@ const MAX_NAME_LENGTH = 80
  */
 export function toSchedule (stored, context) {
   const groups = [...readRuleFields(stored, context.channels), ...readOptionFields(stored, context)]
+  const fieldValues = Object.assign({}, ...groups.map((group) => group.values))
   const entries = [...context.plan.values()]
     .filter((entry) => entry.Program.ScheduleId === stored.ScheduleId)
-    .sort((a, b) => getStartDate(a) - getStartDate(b))
+    .sort((first, second) => getStartDate(first) - getStartDate(second))
   const nextStartTime = entries.find(willRecord)?.Program.StartTime
 
   return {
     id: stored.ScheduleId,
-    name: Array.from(stored.Name).slice(0, MAX_NAME_LENGTH).join(''),
+    name: truncateName(stored.Name),
     programId: stored.IsOneTime && entries.length > 0 ? getProgramId(entries[0].Program) : null,
-    ...Object.assign({}, ...groups.map((group) => group.values)),
+    ...fieldValues,
     timeZone: getServerTimeZone(parseBodyDate(nextStartTime ?? stored.LastModifiedTime)),
     isActive: stored.IsActive,
     lastModified: toTimestamp(stored.LastModifiedTime),

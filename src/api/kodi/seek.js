@@ -1,3 +1,4 @@
+import { clamp } from '#app/utils/clamp.js'
 import { callMethod } from './rpc.js'
 import { createKodiTime } from './time.js'
 import { waitForStatus } from './wait-for-status.js'
@@ -35,7 +36,7 @@ async function seekPlayer ({ connection, readStatus }, { status, positionSec }) 
   const { player, version } = status
   if (!player?.canSeek) return status
 
-  const targetSec = Math.max(Math.min(positionSec, getSeekLimitSec(player)), 0)
+  const targetSec = clamp(positionSec, 0, getSeekLimitSec(player))
   const time = createKodiTime(targetSec)
   const value = version.major >= FIRST_VERSION_WITH_WRAPPED_VALUE ? { time } : time
   await callMethod(connection, { method: 'Player.Seek', params: { playerid: player.id, value } })

@@ -1,6 +1,7 @@
+import { clamp } from '#app/utils/clamp.js'
 import { callMethod } from './rpc.js'
 
-export const MAXIMUM_VOLUME = 100
+export const MAX_VOLUME = 100
 
 /** @typedef {import('./client.js').KodiSession} KodiSession */
 
@@ -11,7 +12,7 @@ export const MAXIMUM_VOLUME = 100
  */
 export async function changeVolume (session, offset) {
   const status = await session.readStatus()
-  const params = { volume: Math.max(Math.min(status.volume + offset, MAXIMUM_VOLUME), 0) }
+  const params = { volume: clamp(status.volume + offset, 0, MAX_VOLUME) }
   const volume = await callMethod(session.connection, { method: 'Application.SetVolume', params })
   return status.isMuted && offset > 0 ? setMuted(session, false) : { ...status, volume }
 }
