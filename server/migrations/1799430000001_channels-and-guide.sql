@@ -16,6 +16,7 @@ CREATE TABLE channels (
   is_hidden boolean NOT NULL DEFAULT false
 );
 
+-- Each import replaces this table and creates its indexes; see src/guide/import-queries.js.
 -- Indexed text uses the "C" collation, which compares bytes and makes the import faster.
 CREATE TABLE programs (
   id text COLLATE "C" PRIMARY KEY,
@@ -36,13 +37,6 @@ CREATE TABLE programs (
   -- Of both normalized titles; see src/guide/bigrams.js.
   search_bigrams smallint[] NOT NULL DEFAULT '{}'
 );
-
-CREATE INDEX programs_channel_time_index ON programs (channel_id, start_at, stop_at);
-CREATE INDEX programs_time_index ON programs (start_at, stop_at);
-CREATE INDEX programs_title_index ON programs (normalized_title);
-CREATE INDEX programs_search_index ON programs USING gin (search_bigrams);
--- Empty outside the import's transaction, which replaces 'infinity' with the next start.
-CREATE INDEX programs_missing_stop_index ON programs (id) WHERE stop_at = 'infinity';
 
 CREATE TABLE import_results (
   source text PRIMARY KEY CHECK (source IN ('playlist', 'guide')),

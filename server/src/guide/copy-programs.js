@@ -6,15 +6,10 @@ import copyStreams from 'pg-copy-streams'
 import { hashBigrams } from './bigrams.js'
 import { createProgramId } from './program-id.js'
 
-// Lets the parser continue while PostgreSQL pauses to merge index entries.
-const COPY_BUFFER_BYTES = 4 * 1024 * 1024
-
-const COPY_STATEMENT = `
-  COPY programs (
-    id, channel_id, title, normalized_title, episode_title, normalized_episode_title,
-    season_number, episode_number, episode_key, description, category, image_url,
-    start_at, stop_at, search_bigrams
-  ) FROM STDIN (FORMAT csv)`
+const COLUMNS = `
+  id, channel_id, title, normalized_title, episode_title, normalized_episode_title,
+  season_number, episode_number, episode_key, description, category, image_url,
+  start_at, stop_at, search_bigrams`
 
 // An unquoted empty field is NULL.
 function quoteField (text) {
@@ -54,9 +49,11 @@ async function * formatBatches (programBatches) {
 /**
  * Inserts programs with one COPY. A null `stop` is stored as 'infinity'.
  * @param {import('pg').PoolClient} client
- * @param {AsyncIterable<object[]> | Iterable<object[]>} programBatches
+ * @param {object} options
+ * @param {string} options.tableName
+ * @param {AsyncIterable<object[]> | Iterable<object[]>} options.programBatches
  */
-export async function copyPrograms (client, programBatches) {
-  const copyStream = copyStreams.from(COPY_STATEMENT, { highWaterMark: COPY_BUFFER_BYTES })
+export async function copyPrograms (client, { tableName, programBatches }) {
+  const copyStream = copyStreams.from(`COPY ${tableName} (${COLUMNS}) FROM STDIN (FORMAT csv)`)
   await pipeline(formatBatches(programBatches), client.query(copyStream))
 }

@@ -4,7 +4,9 @@ import { readSource } from '#server/imports/read-source.js'
 import { createSkipReport } from '#server/imports/skip-report.js'
 import { SourceError } from '#server/imports/source-error.js'
 import { copyPrograms } from './copy-programs.js'
-import { deleteAllPrograms, optimizeProgramIndexes, resolveMissingStops } from './import-queries.js'
+import {
+  createImportTable, indexImportTable, replaceProgramsTable, resolveMissingStops
+} from './import-queries.js'
 import { parseGuide } from './parse-guide.js'
 import { getGuideExtent } from './queries.js'
 
@@ -25,17 +27,18 @@ export async function importGuide ({ database, location, timeZone, language, idl
   const programBatches = parseGuide(textChunks, { channels, timeZone, language, skipReport })
 
   return runInTransaction(database, async (client) => {
-    await deleteAllPrograms(client)
-    await copyPrograms(client, programBatches)
+    await createImportTable(client)
+    await copyPrograms(client, { tableName: 'imported_programs', programBatches })
+    await indexImportTable(client)
     for (const title of await resolveMissingStops(client)) skipReport.add('No end time', title)
 
-    const { programCount, lastProgramStop } = await getGuideExtent(client)
+    const { programCount, lastProgramStop } = await getGuideExtent(client, 'imported_programs')
     if (programCount === 0) {
       throw new SourceError(`It has no usable programs. ${skipReport.summarize()}`)
     }
     if (lastProgramStop <= new Date()) throw new SourceError('All of its programs are in the past.')
 
-    await optimizeProgramIndexes(client)
+    await replaceProgramsTable(client)
     return { entryCount: programCount, skipped: skipReport.list() }
   })
 }

@@ -79,9 +79,9 @@ export async function listCurrentPrograms (database, now) {
   return [...entriesByChannelId.values()]
 }
 
-export async function getGuideExtent (database) {
+export async function getGuideExtent (database, tableName = 'programs') {
   const { rows } = await database.query(
-    'SELECT count(*) AS "programCount", max(stop_at) AS "lastProgramStop" FROM programs'
+    `SELECT count(*) AS "programCount", max(stop_at) AS "lastProgramStop" FROM ${tableName}`
   )
   return rows[0]
 }

@@ -53,6 +53,8 @@ export async function insertProgram (database, overrides) {
     normalizedTitle: normalizeTitle(program.title),
     normalizedEpisodeTitle: program.episodeTitle && normalizeTitle(program.episodeTitle)
   }
-  await runInTransaction(database, (client) => copyPrograms(client, [[row]]))
+  await runInTransaction(database, (client) =>
+    copyPrograms(client, { tableName: 'programs', programBatches: [[row]] })
+  )
   return { id: createProgramId(program), ...program }
 }
