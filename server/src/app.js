@@ -11,6 +11,7 @@ import { handleError, handleNotFound } from '#server/http/error-handler.js'
 import { createRequestLogger } from '#server/http/request-logger.js'
 import { createRequestValidator } from '#server/http/request-validator.js'
 import { createLiveStreamsRouter } from '#server/live-streams/router.js'
+import { createRecorderRouter } from '#server/recorder/router.js'
 import { createRecordingsRouter } from '#server/recordings/router.js'
 import { createSchedulesRouter } from '#server/schedules/router.js'
 import { rewordScheduleErrors } from '#server/schedules/validation.js'
@@ -34,6 +35,7 @@ export function createApp (services) {
     createChannelsRouter(services),
     createGuideRouter(services),
     createSchedulesRouter(services),
+    createRecorderRouter(services),
     createRecordingsRouter(services),
     createLiveStreamsRouter(services)
   ])

@@ -2,7 +2,7 @@ import { mkdir } from 'node:fs/promises'
 
 import { createImporter } from '#server/imports/importer.js'
 import { createLiveStreams } from '#server/live-streams/live-streams.js'
-import { createRecorder } from '#server/recordings/recorder.js'
+import { createRecorder } from '#server/recorder/recorder.js'
 import { createKeepPolicies } from '#server/schedules/keep-policies.js'
 import { createPlanStore } from '#server/schedules/plan-store.js'
 import { createTunerPool } from '#server/tuners/tuner-pool.js'

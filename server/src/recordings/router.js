@@ -1,6 +1,5 @@
 import { Router } from 'express'
 
-import { createActiveRecordingsRouter } from './active-recordings-router.js'
 import { deleteRecording } from './delete-recording.js'
 import { createMediaRouter } from './media-router.js'
 import { findRecording, listEndedRecordings, updatePlaybackState } from './queries.js'
@@ -31,7 +30,7 @@ export function createRecordingsRouter (services) {
     response.status(204).end()
   })
 
-  router.use(createActiveRecordingsRouter(services), createMediaRouter(services))
+  router.use(createMediaRouter(services))
 
   async function getRecording (recordingId) {
     const row = requireRecording(await findRecording(database, recordingId))

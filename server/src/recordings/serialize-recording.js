@@ -36,19 +36,6 @@ export function serializeRecording (row, config) {
   }
 }
 
-/** Converts a row of `queries.js` and its recording session to the API's ActiveRecording. */
-export function serializeActiveRecording (row, session) {
-  return {
-    recordingId: row.id,
-    programTitle: row.title,
-    channelId: row.channelId,
-    channelName: row.channelName,
-    start: row.start,
-    stop: row.stop,
-    state: session?.capture.getState() === 'interrupted' ? 'failed' : 'recording'
-  }
-}
-
 function isTruncated ({ status, lastGapReason, programStop, stop }) {
   return status === 'partial' && isFault(lastGapReason) &&
     differenceInSeconds(programStop, stop) > TRUNCATION_TOLERANCE_SEC

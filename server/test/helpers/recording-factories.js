@@ -4,8 +4,8 @@ import path from 'node:path'
 
 import { addMinutes } from 'date-fns'
 
+import { assignThumbnailToken, saveRecording } from '#server/recorder/queries.js'
 import { getThumbnailPath } from '#server/recordings/file-names.js'
-import { assignThumbnailToken, saveRecording } from '#server/recordings/recorder-queries.js'
 import { insertChannel } from './guide-factories.js'
 
 /** Builds the state of a complete recording of 30 minutes. */

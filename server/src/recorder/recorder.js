@@ -1,6 +1,6 @@
+import { SERVER_FAILURES, USER_REASONS } from '#server/recordings/gap-reasons.js'
 import { applyPlanEntry } from './apply-plan-entry.js'
 import { createChannelCache } from './channel-cache.js'
-import { SERVER_FAILURES, USER_REASONS } from './gap-reasons.js'
 import { hasClockJumped } from './gaps.js'
 import { listMissedEntries, savePlanSnapshot } from './plan-snapshot.js'
 import { createRecordingState, restoreRecordingStates } from './recording-state.js'

@@ -6,7 +6,7 @@ import { test } from 'node:test'
 
 import { addMinutes } from 'date-fns'
 
-import { createCapture } from '#server/recordings/capture.js'
+import { createCapture } from '#server/recorder/capture.js'
 import { insertChannel } from '#test/helpers/guide-factories.js'
 import {
   finishProgram, scheduleProgram, startRecorderServer, startRecording, waitForEnd, waitForGrowth,

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto'
 
-import { SERVER_FAILURES } from './gap-reasons.js'
+import { SERVER_FAILURES } from '#server/recordings/gap-reasons.js'
+import { statRecordingFile } from '#server/recordings/recording-files.js'
 import { appendGap } from './gaps.js'
-import { listUnfinishedRecordings } from './recorder-queries.js'
-import { statRecordingFile } from './recording-files.js'
+import { listUnfinishedRecordings } from './queries.js'
 
 /**
  * Returns the state of a recording that starts now for a plan entry.

@@ -1,7 +1,7 @@
 import { isEqual, max } from 'date-fns'
 
+import { USER_REASONS } from '#server/recordings/gap-reasons.js'
 import { willRecord } from '#server/schedules/planner/plan-recordings.js'
-import { USER_REASONS } from './gap-reasons.js'
 
 /** Applies the times of `entry` to a session, and ends the session if it is over or cancelled. */
 export function applyPlanEntry ({ session, entry, now }) {

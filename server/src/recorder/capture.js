@@ -1,6 +1,6 @@
 import { PassThrough } from 'node:stream'
 
-import { SERVER_FAILURES } from './gap-reasons.js'
+import { SERVER_FAILURES } from '#server/recordings/gap-reasons.js'
 import { appendGap, discardRecordedTime, hasClockJumped } from './gaps.js'
 
 // About 35 s of HD video, which covers a disk that has to spin up.

@@ -3,8 +3,8 @@ import { writeFile } from 'node:fs/promises'
 import path from 'node:path'
 import { promisify } from 'node:util'
 
-import { getThumbnailPath } from './file-names.js'
-import { assignThumbnailToken } from './recorder-queries.js'
+import { getThumbnailPath } from '#server/recordings/file-names.js'
+import { assignThumbnailToken } from './queries.js'
 
 const execFileAsync = promisify(execFile)
 

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
+import { determineOutcome } from '#server/recorder/outcome.js'
 import { SERVER_FAILURES, USER_REASONS } from '#server/recordings/gap-reasons.js'
-import { determineOutcome } from '#server/recordings/outcome.js'
 import { SOURCE_FAILURES } from '#server/tuners/source-failures.js'
 import { buildRecording } from '#test/helpers/recording-factories.js'
 

@@ -1,13 +1,12 @@
 import { Router } from 'express'
 
 import { ProblemError } from '#server/http/problem.js'
+import { USER_REASONS } from '#server/recordings/gap-reasons.js'
+import { findRecording, listActiveRecordings } from '#server/recordings/queries.js'
+import { requireRecording } from '#server/recordings/require-recording.js'
 import { extendRecording } from './extend-recording.js'
-import { USER_REASONS } from './gap-reasons.js'
-import { findRecording, listActiveRecordings } from './queries.js'
-import { requireRecording } from './require-recording.js'
-import { serializeActiveRecording } from './serialize-recording.js'
 
-export function createActiveRecordingsRouter ({ database, planStore, recorder }) {
+export function createRecorderRouter ({ database, planStore, recorder }) {
   const router = Router()
 
   router.get('/active-recordings', async (request, response) => {
@@ -39,4 +38,16 @@ export function createActiveRecordingsRouter ({ database, planStore, recorder })
   }
 
   return router
+}
+
+function serializeActiveRecording (row, session) {
+  return {
+    recordingId: row.id,
+    programTitle: row.title,
+    channelId: row.channelId,
+    channelName: row.channelName,
+    start: row.start,
+    stop: row.stop,
+    state: session?.capture.getState() === 'interrupted' ? 'failed' : 'recording'
+  }
 }

@@ -1,5 +1,5 @@
+import { isFault } from '#server/recordings/gap-reasons.js'
 import { SOURCE_FAILURES } from '#server/tuners/source-failures.js'
-import { isFault } from './gap-reasons.js'
 
 // Tuning takes a few seconds, which a recording without padding always misses.
 const GAP_TOLERANCE_MS = 10_000

@@ -2,8 +2,8 @@ import { access } from 'node:fs/promises'
 import path from 'node:path'
 import { setTimeout } from 'node:timers/promises'
 
-import { isTransientFileError } from './gap-reasons.js'
-import { createRecordingFile, reopenRecordingFile } from './recording-files.js'
+import { createRecordingFile, reopenRecordingFile } from '#server/recordings/recording-files.js'
+import { isTransientFileError } from './file-errors.js'
 
 const DISK_RETRY_DELAY_MS = 2000
 

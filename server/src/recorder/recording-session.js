@@ -1,10 +1,10 @@
 import { clamp } from 'date-fns'
 
+import { deleteRecordingFiles, statRecordingFile } from '#server/recordings/recording-files.js'
 import { createCapture } from './capture.js'
-import { classifyFileError } from './gap-reasons.js'
+import { classifyFileError } from './file-errors.js'
 import { determineOutcome } from './outcome.js'
-import { saveRecording } from './recorder-queries.js'
-import { deleteRecordingFiles, statRecordingFile } from './recording-files.js'
+import { saveRecording } from './queries.js'
 import { createRetryQueue } from './retry-queue.js'
 import { writeRecording } from './write-recording.js'
 
