@@ -3,10 +3,8 @@ import { hash, timingSafeEqual } from 'node:crypto'
 import parseBasicAuth from 'basic-auth'
 
 import { createLoginLimiter, FAILED_LOGIN_WINDOW_MS } from './login-limiter.js'
+import { MEDIA_PATH } from './media.js'
 import { ProblemError } from './problem.js'
-
-// Video players cannot log in. Each media route checks the token in its path instead.
-const MEDIA_PATH_PREFIX = '/api/v1/media/'
 
 // timingSafeEqual needs inputs of equal length.
 function digestLogin (username, password) {
@@ -19,7 +17,7 @@ export function createAuthentication ({ authUsername, authPassword }) {
   const loginLimiter = createLoginLimiter()
 
   return function authenticateRequest (request, response, next) {
-    if (request.path.startsWith(MEDIA_PATH_PREFIX)) return next()
+    if (request.path.startsWith(`${MEDIA_PATH}/`)) return next()
 
     // The correct login is refused too; otherwise the status would still confirm a guess.
     if (loginLimiter.isBlocked(request.ip)) {

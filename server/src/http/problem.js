@@ -29,3 +29,12 @@ export class ProblemError extends Error {
     return { status, code, title: STATUS_CODES[status], detail: message, errors }
   }
 }
+
+/** @param {{ field: string, message: string }[]} errors */
+export function createValidationError (errors) {
+  return new ProblemError({ code: 'validation_failed', detail: errors[0].message, errors })
+}
+
+export function createFieldError (field, message) {
+  return createValidationError([{ field, message }])
+}

@@ -8,7 +8,7 @@ import { startLiveStream } from './live-stream.js'
 const MAX_ENDED_STREAM_COUNT = 100
 
 /** Creates the in-memory registry of running and recently ended live streams. */
-export function createLiveStreams ({ database, logger, tunerPool, timeouts = {} }) {
+export function createLiveStreams ({ database, logger, tunerPool, timeouts }) {
   const streamsById = new Map()
   const endedStreamIds = []
 

@@ -1,7 +1,7 @@
 import { Router } from 'express'
 
+import { MEDIA_PATH, UNSEEKABLE_VIDEO_HEADERS } from '#server/http/media.js'
 import { ProblemError } from '#server/http/problem.js'
-import { UNSEEKABLE_VIDEO_HEADERS } from '#server/tuners/video-headers.js'
 
 export function createLiveStreamsRouter ({ liveStreams }) {
   const router = Router()
@@ -37,6 +37,6 @@ function requireStream (stream) {
 }
 
 function serializeLiveStream ({ id, channelId, state, endReason, startedAt, token }) {
-  const httpUrl = `/api/v1/media/live-streams/${token}/live.ts`
+  const httpUrl = `${MEDIA_PATH}/live-streams/${token}/live.ts`
   return { id, channelId, state, endReason, startedAt, httpUrl, rtspUrl: null, tsPath: null }
 }

@@ -1,6 +1,6 @@
 import { addHours } from 'date-fns'
 
-import { ProblemError } from '#server/http/problem.js'
+import { createFieldError, ProblemError } from '#server/http/problem.js'
 
 const MAX_EXTENSION_HOURS = 12
 
@@ -28,9 +28,5 @@ function validateStop ({ recording, stop }) {
   const message = stop < recording.stop
     ? 'The recording already runs past that time.'
     : `A recording can run at most ${MAX_EXTENSION_HOURS} hours past the end of its program.`
-  throw new ProblemError({
-    code: 'validation_failed',
-    detail: message,
-    errors: [{ field: 'stop', message }]
-  })
+  throw createFieldError('stop', message)
 }

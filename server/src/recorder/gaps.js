@@ -2,7 +2,7 @@
 const CLOCK_JUMP_THRESHOLD_MS = 30_000
 
 /** Tells whether the machine slept, or its clock was set forward, since `lastEventTime`. */
-export function hasClockJumped (lastEventTime, timeouts = {}) {
+export function hasClockJumped (lastEventTime, timeouts) {
   const { clockJumpThresholdMs = CLOCK_JUMP_THRESHOLD_MS } = timeouts
   return Date.now() - lastEventTime > clockJumpThresholdMs
 }

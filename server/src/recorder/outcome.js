@@ -49,7 +49,7 @@ function describeLosses (losses) {
   }
   return [...missingMsByReason]
     .map(([reason, missingMs]) => ({ reason, missingMs }))
-    .sort((first, second) => second.missingMs - first.missingMs)
+    .sort((left, right) => right.missingMs - left.missingMs)
     .filter(({ missingMs }, index) => index === 0 || missingMs > GAP_TOLERANCE_MS)
     .map(({ reason, missingMs }) => `${reason} (${formatDuration(missingMs)} missing).`)
     .join(' ')

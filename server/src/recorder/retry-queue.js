@@ -8,9 +8,9 @@ const DATABASE_RETRY_DELAY_MS = 2000
  * Returns a function that runs database operations in order and repeats each until it succeeds.
  * After `signal` aborts, a failed operation is dropped. The returned promises never reject.
  */
-export function createRetryQueue ({ logger, timeouts = {}, signal }) {
+export function createRetryQueue ({ logger, timeouts, signal }) {
   const { databaseRetryDelayMs = DATABASE_RETRY_DELAY_MS } = timeouts
-  const runInOrder = pLimit(1)
+  const runSerially = pLimit(1)
 
   async function retryOperation (operation) {
     while (true) {
@@ -24,5 +24,5 @@ export function createRetryQueue ({ logger, timeouts = {}, signal }) {
     }
   }
 
-  return (operation) => runInOrder(retryOperation, operation)
+  return (operation) => runSerially(retryOperation, operation)
 }

@@ -7,7 +7,7 @@ import { createThumbnail } from './thumbnail.js'
 export function createSessionRegistry ({ services, shutdownSignal }) {
   const { database, config, logger } = services
   const sessionsByProgramId = new Map()
-  const enqueueThumbnail = pLimit(1)
+  const runSerially = pLimit(1)
   const pendingCleanups = new Set()
 
   function startSession (recording) {
@@ -25,7 +25,7 @@ export function createSessionRegistry ({ services, shutdownSignal }) {
     await finished
     sessionsByProgramId.delete(recording.programId)
     if (recording.status === 'recording') return
-    await enqueueThumbnail(() => createThumbnail({ database, config, recording }))
+    await runSerially(() => createThumbnail({ database, config, recording }))
   }
 
   function listSessions () {

@@ -53,9 +53,14 @@ function sanitizePart (text) {
     .replace(/\s+/g, ' ')
     // Samba hides a name with a leading dot.
     .replace(/^[. ]+/, '')
-  const { read: length } = new TextEncoder().encodeInto(legalText, new Uint8Array(MAX_PART_BYTES))
   // Trimming can expose a trailing dot or a reserved name.
-  return sanitizeFilename(legalText.slice(0, length))
+  return sanitizeFilename(truncateToBytes(legalText, MAX_PART_BYTES))
+}
+
+// encodeInto stops before the first character whose UTF-8 bytes do not all fit.
+function truncateToBytes (text, maxBytes) {
+  const { read: length } = new TextEncoder().encodeInto(text, new Uint8Array(maxBytes))
+  return text.slice(0, length)
 }
 
 function formatEpisodeCode ({ seasonNumber, episodeNumber }) {

@@ -4,8 +4,8 @@ import { pipeline } from 'node:stream/promises'
 
 import { Router } from 'express'
 
+import { UNSEEKABLE_VIDEO_HEADERS } from '#server/http/media.js'
 import { ProblemError } from '#server/http/problem.js'
-import { UNSEEKABLE_VIDEO_HEADERS } from '#server/tuners/video-headers.js'
 import { getThumbnailPath } from './file-names.js'
 import { followFile } from './follow-file.js'
 import { findRecordingByThumbnailToken, findRecordingByVideoToken } from './queries.js'

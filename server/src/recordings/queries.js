@@ -38,7 +38,7 @@ export async function findRecording (database, recordingId) {
     `SELECT ${LIST_COLUMNS}, description FROM ${TABLES} WHERE recordings.id = $1`,
     [recordingId]
   )
-  return rows[0]
+  return rows[0] ?? null
 }
 
 export async function findRecordingByVideoToken (database, token) {
@@ -47,7 +47,7 @@ export async function findRecordingByVideoToken (database, token) {
      WHERE video_token = $1 AND relative_path IS NOT NULL`,
     [token]
   )
-  return rows[0]
+  return rows[0] ?? null
 }
 
 export async function findRecordingByThumbnailToken (database, token) {
@@ -55,7 +55,7 @@ export async function findRecordingByThumbnailToken (database, token) {
     'SELECT id, relative_path AS "relativePath" FROM recordings WHERE thumbnail_token = $1',
     [token]
   )
-  return rows[0]
+  return rows[0] ?? null
 }
 
 export async function updatePlaybackState (database, { recordingId, isWatched, lastPositionSec }) {

@@ -9,14 +9,14 @@ import {
 } from './file-names.js'
 
 // Creation and deletion each list a directory and then act on that listing.
-const runExclusively = pLimit(1)
+const runSerially = pLimit(1)
 
 /**
  * Creates the file of a new recording, and never overwrites one.
  * @returns {Promise<{ fileHandle: import('node:fs/promises').FileHandle, relativePath: string }>}
  */
 export function createRecordingFile (recordingsDirectory, recording) {
-  return runExclusively(async () => {
+  return runSerially(async () => {
     const names = buildFileNames(recording)
     const existingDirectoryNames = await listOrCreateDirectory(recordingsDirectory)
     const directoryName =
@@ -48,7 +48,7 @@ export async function statRecordingFile (recordingsDirectory, relativePath) {
  * that leaves `recordingsDirectory`, also through a symbolic link.
  */
 export function deleteRecordingFiles (recordingsDirectory, relativePath) {
-  return runExclusively(async () => {
+  return runSerially(async () => {
     const rootDirectory = await realpath(recordingsDirectory)
     const filePath = path.join(rootDirectory, relativePath)
     const directory = await realpath(path.dirname(filePath)).catch(ignoreMissingPath)

@@ -2,9 +2,9 @@ import path from 'node:path'
 
 import { differenceInSeconds } from 'date-fns'
 
+import { MEDIA_PATH } from '#server/http/media.js'
 import { isFault } from './gap-reasons.js'
 
-const MEDIA_PATH = '/api/v1/media'
 const TRUNCATION_TOLERANCE_SEC = 30
 
 /** Converts a row of `queries.js` to the API's Recording. */

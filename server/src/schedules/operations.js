@@ -8,7 +8,7 @@ import { serializeEntry } from './serializers.js'
 
 const MAX_PREVIEW_ENTRIES = 100
 
-export async function getSchedule ({ database }, scheduleId) {
+export async function requireSchedule (database, scheduleId) {
   const schedule = await findSchedule(database, scheduleId)
   if (!schedule) throw createNotFoundError()
   return schedule
@@ -24,7 +24,7 @@ export async function createSchedule ({ database, planStore }, input) {
 
 export async function replaceSchedule (services, { scheduleId, input }) {
   const { database, planStore, keepPolicies } = services
-  const storedSchedule = await getSchedule(services, scheduleId)
+  const storedSchedule = await requireSchedule(database, scheduleId)
   const schedule = await updateSchedule(database, {
     schedule: await parseSchedule(database, { input, storedSchedule }),
     expectedLastModified: input.lastModified

@@ -2,10 +2,11 @@ import { randomUUID } from 'node:crypto'
 
 import { isPast } from 'date-fns'
 
+import { createFieldError, createValidationError } from '#server/http/problem.js'
 import { getStoredProgram } from './planner/match-schedule.js'
 import { exceedsProgramLimit, findProgram, MAX_PROGRAMS_PER_SCHEDULE } from './program-queries.js'
 import { hasChannel } from './queries.js'
-import { createValidationError, findFieldErrors } from './validation.js'
+import { findFieldErrors } from './validation.js'
 
 const SERVER_TIME_ZONE = new Intl.DateTimeFormat().resolvedOptions().timeZone
 const CANDIDATE_FIELDS = ['titleRule', 'titleMatch', 'channelId']
@@ -37,10 +38,6 @@ export async function parseSchedule (database, { input, storedSchedule }) {
     throw createFieldError('titleRule', PROGRAM_LIMIT_MESSAGE)
   }
   return schedule
-}
-
-function createFieldError (field, message) {
-  return createValidationError([{ field, message }])
 }
 
 function normalizeInput (input) {

@@ -46,7 +46,7 @@ export function createPlanStore ({ database, config, logger }) {
       if (entry.status === 'recording') entriesByProgramId.set(entry.guideProgramId, entry)
     }
     await saveChangedOwners()
-    for (const listener of listeners) listener(plan)
+    for (const listener of listeners) listener()
   }
 
   // A schedule that keeps longer can be saved after a recording has started.

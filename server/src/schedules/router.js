@@ -1,7 +1,7 @@
 import { Router } from 'express'
 
 import {
-  cancelProgram, createSchedule, getSchedule, previewSchedule, removeSchedule, replaceSchedule,
+  cancelProgram, createSchedule, previewSchedule, removeSchedule, replaceSchedule, requireSchedule,
   restoreProgram
 } from './operations.js'
 import { listSchedules } from './queries.js'
@@ -27,7 +27,7 @@ export function createSchedulesRouter (services) {
   })
 
   router.get('/schedules/:id', async (request, response) => {
-    response.json(serializeSchedule(await getSchedule(services, request.params.id)))
+    response.json(serializeSchedule(await requireSchedule(database, request.params.id)))
   })
 
   router.put('/schedules/:id', async ({ params, body }, response) => {

@@ -1,5 +1,4 @@
 import { normalizeTitle } from '#server/guide/normalize-title.js'
-import { ProblemError } from '#server/http/problem.js'
 import { isKnownTimeZone } from './planner/local-time.js'
 
 // The editor shows these beside its fields, in place of the schema validator's wording.
@@ -12,11 +11,6 @@ const SCHEMA_MESSAGES = {
   preMin: 'Enter 0 to 60 minutes',
   postMin: 'Enter 0 to 60 minutes',
   keepValue: 'Enter a number from 1 to 999'
-}
-
-/** @param {{ field: string, message: string }[]} errors */
-export function createValidationError (errors) {
-  return new ProblemError({ code: 'validation_failed', detail: errors[0].message, errors })
 }
 
 /** Error middleware that words the schema errors of a schedule for users. */

@@ -11,7 +11,7 @@ import { createTuner } from './tuner.js'
  */
 
 /** Shares `config.tunerCount` tuners between consumers; those of one channel use one tuner. */
-export function createTunerPool ({ config, logger, timeouts = {} }) {
+export function createTunerPool ({ config, logger, timeouts }) {
   const tunersByChannelId = new Map()
   // A network tuner refuses a connection beyond its count, so a new tuner connects only after
   // the ffmpeg of the one that it replaces has exited.
@@ -56,7 +56,7 @@ export function createTunerPool ({ config, logger, timeouts = {} }) {
   function preemptLiveTuner () {
     const [tuner] = [...tunersByChannelId.values()]
       .filter(({ consumers }) => ![...consumers].some(isRecording))
-      .sort((first, second) => first.consumers.size - second.consumers.size)
+      .sort((left, right) => left.consumers.size - right.consumers.size)
 
     for (const consumer of tuner?.consumers ?? []) {
       removeConsumer(tuner, consumer)

@@ -159,7 +159,7 @@ test('a stalled disk causes a gap instead of unbounded buffering', async () => {
       return { tunedAt: new Date() }
     }
   }
-  const capture = createCapture({ recording, tunerPool, onChange: () => {} })
+  const capture = createCapture({ recording, tunerPool, timeouts: {}, onChange: () => {} })
   capture.tuneChannel({})
   const packets = Buffer.alloc(MEBIBYTE)
 

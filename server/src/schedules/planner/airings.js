@@ -20,7 +20,7 @@ export function collectAirings ({ schedules, activeRecordings, history, nowMs })
     return airing
   }
 
-  schedules.forEach((schedule, scheduleIndex) => {
+  for (const [scheduleIndex, schedule] of schedules.entries()) {
     const settings = createSettings(schedule, scheduleIndex)
     for (const recording of activeRecordings) {
       if (recording.scheduleId === schedule.id) addAiring(recording.program, recording, settings)
@@ -33,7 +33,7 @@ export function collectAirings ({ schedules, activeRecordings, history, nowMs })
         addAiring(program, null, settings)
       }
     }
-  })
+  }
   return [...airingsById.values()]
 }
 

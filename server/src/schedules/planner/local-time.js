@@ -18,6 +18,7 @@ function getFormatter (timeZone) {
  * @param {string} timeZone
  */
 export function getLocalTime (date, timeZone) {
+  // For example "Mon 20:15".
   const text = getFormatter(timeZone).format(date)
   return { day: WEEKDAYS.indexOf(text.slice(0, 3)), time: text.slice(-5) }
 }

@@ -44,6 +44,11 @@ export function assignStatuses (decisions, { history, cancelledProgramIds, timel
     }
   }
 
+  assignReplacementsAndOwners(decisions, findReplacement)
+}
+
+// The schedule of a skipped airing owns the replacement if it keeps recordings longer.
+function assignReplacementsAndOwners (decisions, findReplacement) {
   for (const { airing, entry } of decisions) {
     const isSkipped = entry.status === 'conflict' || entry.status === 'duplicate'
     const replacement = isSkipped && findReplacement(airing)
@@ -70,11 +75,5 @@ function canReplace (plannedAiring, airing) {
 }
 
 function listProgramIds (busyPeriods) {
-  const programIds = []
-  for (const period of busyPeriods) {
-    for (const programId of period.programIds) {
-      if (!programIds.includes(programId)) programIds.push(programId)
-    }
-  }
-  return programIds
+  return [...new Set(busyPeriods.flatMap(({ programIds }) => programIds))]
 }
