@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict'
 import { after, before, test } from 'node:test'
 
-import { buildPlaylist, importSources, listImportedPrograms } from '#test/helpers/sources.js'
+import { getJson } from '#test/helpers/api.js'
+import { buildPlaylist, importSources, listImportedPrograms } from '#test/helpers/imports.js'
 import { startTestServer } from '#test/helpers/test-server.js'
 
 const ONE = { name: 'One', tvgId: 'one.example' }
@@ -25,7 +26,7 @@ test('lists a channel without its stream URL', async () => {
 test('lists the groups in playlist order', async () => {
   await importChannels([{ ...ONE, group: 'Sport;Local' }, { name: 'Two', group: 'Kids;Sport' }])
 
-  const { body: groups } = await server.api.get('/channel-groups').expect(200)
+  const groups = await getJson(server, '/channel-groups')
 
   assert.deepEqual(groups.map(({ name }) => name), ['Sport', 'Local', 'Kids'])
 })

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
 import { parsePlaylist } from '#server/channels/parse-playlist.js'
-import { buildPlaylist } from '#test/helpers/sources.js'
+import { buildPlaylist } from '#test/helpers/imports.js'
 
 const VALID_ENTRY = '#EXTINF:-1,One\nhttp://tuner.example/one.ts'
 const INVALID_ADDRESS = 'Invalid or unsupported stream address'

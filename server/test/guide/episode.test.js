@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { buildGuide, buildProgramXml, parseGuideText } from '#test/helpers/sources.js'
+import { buildGuide, buildProgramXml, parseGuideText } from '#test/helpers/imports.js'
 
 // Keys other than `title` and `episodeTitle` are <episode-num> systems.
 async function parseEpisode ({ title = 'Quiz', episodeTitle = '', ...numberBySystem }) {

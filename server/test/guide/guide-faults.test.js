@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { buildGuide, buildProgramXml, parseGuideText } from '#test/helpers/sources.js'
+import { buildGuide, buildProgramXml, parseGuideText } from '#test/helpers/imports.js'
 
 const VALID_PROGRAM = buildProgramXml({ title: 'Valid', start: '20900101200000' })
 

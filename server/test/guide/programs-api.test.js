@@ -3,6 +3,7 @@ import { after, before, beforeEach, test } from 'node:test'
 
 import { addMinutes } from 'date-fns'
 
+import { getJson } from '#test/helpers/api.js'
 import { insertChannel, insertProgram } from '#test/helpers/guide-factories.js'
 import { startTestServer } from '#test/helpers/test-server.js'
 
@@ -29,13 +30,8 @@ function createRange (fromMin, toMin) {
   return { from: addMinutes(NOW, fromMin).toISOString(), to: addMinutes(NOW, toMin).toISOString() }
 }
 
-async function getBody (path, query) {
-  const { body } = await server.api.get(path).query(query).expect(200)
-  return body
-}
-
 async function listTitles (path, query) {
-  return (await getBody(path, query)).map(({ title }) => title)
+  return (await getJson(server, path, query)).map(({ title }) => title)
 }
 
 test('lists the programs that overlap the range, by start', async () => {
@@ -71,8 +67,8 @@ test('refuses to list more than 20,000 programs', async () => {
 test('only the single program has the description', async () => {
   const { id } = await addProgram({ description: 'Headlines.' })
 
-  const [listedProgram] = await getBody('/programs', createRange(0, 120))
-  const program = await getBody(`/programs/${id}`)
+  const [listedProgram] = await getJson(server, '/programs', createRange(0, 120))
+  const program = await getJson(server, `/programs/${id}`)
 
   assert.equal(listedProgram.description, undefined)
   assert.deepEqual(program, { ...listedProgram, description: 'Headlines.' })
@@ -96,7 +92,7 @@ async function addScheduledProgram (title) {
 test('a program that will record names its schedule', async () => {
   const { programId, scheduleId } = await addScheduledProgram('Quiz')
 
-  const program = await getBody(`/programs/${programId}`)
+  const program = await getJson(server, `/programs/${programId}`)
 
   assert.deepEqual([program.isScheduled, program.scheduleId], [true, scheduleId])
 })
@@ -105,7 +101,7 @@ test('a cancelled program names its schedule but is not scheduled', async () => 
   const { programId, scheduleId } = await addScheduledProgram('Drama')
   await server.api.put(`/cancelled-programs/${programId}`).expect(204)
 
-  const program = await getBody(`/programs/${programId}`)
+  const program = await getJson(server, `/programs/${programId}`)
 
   assert.deepEqual([program.isScheduled, program.scheduleId], [false, scheduleId])
 })
@@ -117,7 +113,7 @@ test('lists the current and the next program of each visible channel', async () 
   await addProgram({ title: 'Later', startMin: 50 })
   await addProgram({ title: 'After a gap', startMin: 90, channelId: 'two' })
 
-  const entries = await getBody('/current-programs')
+  const entries = await getJson(server, '/current-programs')
 
   assert.deepEqual(
     entries.map(({ channelId, current, next }) => [channelId, current?.title, next?.title]),
@@ -131,7 +127,7 @@ test('the other airings of an episode are its repeats that have not ended', asyn
   await addProgram({ episodeKey: 'first', startMin: -60 })
   await addProgram({ episodeKey: 'second', startMin: 120 })
 
-  const airings = await getBody(`/programs/${id}/other-airings`)
+  const airings = await getJson(server, `/programs/${id}/other-airings`)
 
   assert.deepEqual(airings.map((airing) => airing.id), [repeat.id])
 })

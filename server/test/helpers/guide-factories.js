@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto'
 
-import { addHours, addMinutes, startOfMinute } from 'date-fns'
+import { addHours, addMinutes } from 'date-fns'
 
 import { runInTransaction } from '#server/database.js'
 import { copyPrograms } from '#server/guide/copy-programs.js'
@@ -34,7 +34,7 @@ export async function insertChannel (database, overrides = {}) {
 
 /** Inserts a program on `overrides.channelId`. By default it starts in an hour and runs 30 min. */
 export async function insertProgram (database, overrides) {
-  const start = overrides.start ?? startOfMinute(addHours(new Date(), 1))
+  const start = overrides.start ?? addHours(new Date(), 1)
   const program = {
     title: 'Evening News',
     episodeTitle: null,

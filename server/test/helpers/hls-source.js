@@ -1,6 +1,6 @@
 import { PACKET_SIZE_BYTES } from '#server/tuners/packet-buffer.js'
 import { CLIP_DURATION_SEC } from './media-clips.js'
-import { startSourceServer } from './stream-source.js'
+import { startSourceServer } from './source-server.js'
 
 const WINDOW_SEGMENT_COUNT = 3
 const MASTER_PLAYLIST = `#EXTM3U

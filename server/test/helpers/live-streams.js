@@ -1,7 +1,18 @@
 import { once } from 'node:events'
 import http from 'node:http'
 
+import { insertChannel } from './guide-factories.js'
+import { startRecorderServer } from './recorder.js'
+import { startStreamSource } from './stream-source.js'
 import { waitUntil } from './wait-until.js'
+
+/** Starts a source and a server that has one channel of that source. */
+export async function setUpChannel (testContext, serverOverrides) {
+  const source = await startStreamSource(testContext)
+  const server = await startRecorderServer(testContext, serverOverrides)
+  const channel = await insertChannel(server.database, { streamUrl: source.streamUrl })
+  return { source, server, channel }
+}
 
 export async function tuneChannel (server, channel) {
   const { body: stream } =

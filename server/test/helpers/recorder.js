@@ -3,8 +3,9 @@ import { stat } from 'node:fs/promises'
 import { addMinutes } from 'date-fns'
 
 import { insertChannel, insertProgram } from './guide-factories.js'
-import { insertOnceSchedule } from './schedules.js'
-import { startTestServer } from './test-server.js'
+import { insertOnceSchedule } from './schedule-factories.js'
+import { startStreamSource } from './stream-source.js'
+import { startServerForTest } from './test-server.js'
 import { waitUntil } from './wait-until.js'
 
 /**
@@ -13,13 +14,16 @@ import { waitUntil } from './wait-until.js'
  */
 export async function startRecorderServer (testContext, { config, timeouts } = {}) {
   testContext.mock.timers.enable({ apis: ['Date'], now: Date.now() })
-  const server = await startTestServer({
+  const server = await startServerForTest(testContext, {
     config,
     timeouts: {
-      reconnectDelayMs: 20, databaseRetryDelayMs: 50, clockJumpThresholdMs: Infinity, ...timeouts
+      reconnectDelayMs: 20,
+      databaseRetryDelayMs: 50,
+      diskRetryDelayMs: 100,
+      clockJumpThresholdMs: Infinity,
+      ...timeouts
     }
   })
-  testContext.after(() => server.stop())
   server.setClock = (time) => testContext.mock.timers.setTime(new Date(time).getTime())
   return server
 }
@@ -31,7 +35,7 @@ export async function scheduleProgram (server, { channel, schedule, ...overrides
   const program =
     await insertProgram(server.database, { channelId: channel.id, start, stop, ...overrides })
   const { id: scheduleId } = await insertOnceSchedule(server.database, program, schedule)
-  await server.services?.planStore.replan()
+  await server.services.planStore.replan()
   return { ...program, scheduleId }
 }
 
@@ -40,6 +44,21 @@ export async function startRecording (server, { source, ...overrides }) {
   const channel = await insertChannel(server.database, { streamUrl: source.streamUrl })
   const program = await scheduleProgram(server, { channel, ...overrides })
   return { channel, program, recording: await waitForVideo(server, program) }
+}
+
+/** Starts a source, a server and the recording of a program of 30 minutes. */
+export async function setUpRecording (testContext, serverOverrides) {
+  const source = await startStreamSource(testContext)
+  const server = await startRecorderServer(testContext, serverOverrides)
+  return { source, server, ...await startRecording(server, { source }) }
+}
+
+/** Like `setUpRecording`, and resolves once 10 minutes of the program are recorded. */
+export async function recordTenMinutes (testContext) {
+  const { source, server, program, recording: { filePath } } = await setUpRecording(testContext)
+  server.setClock(addMinutes(program.start, 10))
+  await waitForGrowth(filePath)
+  return { source, server, program, filePath }
 }
 
 /** Resolves with the newest recording of `program` once `condition` holds for it. */

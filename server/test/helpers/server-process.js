@@ -4,7 +4,7 @@ import path from 'node:path'
 import { createInterface } from 'node:readline'
 
 import { loadConfig } from '#server/config.js'
-import { createApiAgent } from './test-server.js'
+import { createApiAgent } from './api.js'
 import { waitUntil } from './wait-until.js'
 
 const MAIN_PATH = path.join(import.meta.dirname, '../../src/main.js')

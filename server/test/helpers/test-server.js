@@ -5,13 +5,13 @@ import os from 'node:os'
 import path from 'node:path'
 
 import express from 'express'
-import supertest from 'supertest'
 
 import { createApp } from '#server/app.js'
 import { loadConfig } from '#server/config.js'
 import { startHttpServer, stopHttpServer } from '#server/http/server.js'
 import { createLogger } from '#server/logger.js'
 import { startServices } from '#server/services.js'
+import { createApiAgent } from './api.js'
 import { createTestDatabase } from './database.js'
 import { createResponseValidator } from './openapi.js'
 
@@ -36,11 +36,6 @@ export async function createTestEnvironment () {
   }
 
   return { variables, database, remove }
-}
-
-/** Returns a supertest agent that is logged in and takes paths relative to /api/v1. */
-export function createApiAgent (origin, { authUsername, authPassword }) {
-  return supertest.agent(`${origin}/api/v1`).auth(authUsername, authPassword)
 }
 
 /**
@@ -90,5 +85,12 @@ export async function startTestServer ({ config, timeouts } = {}) {
     await remove()
     throw error
   }
+  return server
+}
+
+/** Starts a test server that stops when the test ends. */
+export async function startServerForTest (testContext, overrides) {
+  const server = await startTestServer(overrides)
+  testContext.after(() => server.stop())
   return server
 }

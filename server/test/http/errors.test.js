@@ -69,9 +69,9 @@ test('an unexpected error reaches the log and not the response', async (t) => {
 test('the API gives 503 while PostgreSQL is unreachable, then recovers', async () => {
   await server.api.get('/channels').expect(200)
 
-  await proxy.beginOutage()
+  proxy.beginOutage()
   const { body } = await server.api.get('/channels')
-  await proxy.endOutage()
+  proxy.endOutage()
 
   assert.deepEqual([body.status, body.code], [503, 'database_unavailable'])
   await server.api.get('/channels').expect(200)

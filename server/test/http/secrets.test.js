@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict'
 import { after, before, beforeEach, test } from 'node:test'
 
-import { buildPlaylist, getGuideStatus, importSources, serveSource } from '#test/helpers/sources.js'
+import { buildPlaylist, getGuideStatus, importSources } from '#test/helpers/imports.js'
+import { startSourceServer } from '#test/helpers/source-server.js'
 import { startTestServer } from '#test/helpers/test-server.js'
 import { waitUntil } from '#test/helpers/wait-until.js'
 
@@ -43,8 +44,8 @@ test('the log omits the properties of an error', () => {
 
   server.services.logger.error({ err: error }, 'Failure')
 
-  assert.match(server.logLines[0], /spawn failed/)
-  assert.doesNotMatch(server.logLines[0], /SECRET/)
+  assert.match(server.logLines.at(-1), /spawn failed/)
+  assert.doesNotMatch(server.logLines.at(-1), /SECRET/)
 })
 
 test('the log and the status omit the URL of a skipped entry', async () => {
@@ -58,8 +59,8 @@ test('the log and the status omit the URL of a skipped entry', async () => {
 })
 
 test('the log and the status omit the URL of a failed download', async (t) => {
-  const origin = await serveSource(t, (request, response) => response.writeHead(403).end())
-  const url = `${origin.replace('//', '//user:SECRET@')}/SECRET/get.php?password=SECRET`
+  const source = await startSourceServer(t, (request, response) => response.writeHead(403).end())
+  const url = `${source.origin.replace('//', '//user:SECRET@')}/SECRET/get.php?password=SECRET`
   const originalConfig = server.config
   await server.restart({ playlistUrl: url, guideUrl: url })
   t.after(() => server.restart(originalConfig))

@@ -1,10 +1,11 @@
 import assert from 'node:assert/strict'
 import { after, before, test } from 'node:test'
 
+import { getJson } from '#test/helpers/api.js'
 import {
   buildGuide, buildPlaylist, buildProgramXml, getGuideStatus, importSources, listImportedPrograms,
-  writeSources
-} from '#test/helpers/sources.js'
+  listImportedTitles, writeSources
+} from '#test/helpers/imports.js'
 import { startTestServer } from '#test/helpers/test-server.js'
 import { waitUntil } from '#test/helpers/wait-until.js'
 
@@ -14,10 +15,6 @@ let server
 before(async () => { server = await startTestServer() })
 after(() => server?.stop())
 
-async function listTitles () {
-  return (await listImportedPrograms(server)).map(({ title }) => title)
-}
-
 test('POST /guide/refresh replaces the programs', async () => {
   await importSources(server)
   await writeSources(server.config, { guide: QUIZ_GUIDE })
@@ -25,7 +22,7 @@ test('POST /guide/refresh replaces the programs', async () => {
   await server.api.post('/guide/refresh').expect(202)
   await waitUntil(async () => !(await getGuideStatus(server)).isImporting)
 
-  assert.deepEqual(await listTitles(), ['Quiz'])
+  assert.deepEqual(await listImportedTitles(server), ['Quiz'])
 })
 
 test('a program keeps its id when its details change', async () => {
@@ -80,8 +77,8 @@ test('the status reports what the playlist and the guide import skipped', async 
 
 async function readStoredData () {
   return {
-    channels: (await server.api.get('/channels').expect(200)).body,
-    schedules: (await server.api.get('/schedules').expect(200)).body,
+    channels: await getJson(server, '/channels'),
+    schedules: await getJson(server, '/schedules'),
     programs: await listImportedPrograms(server)
   }
 }
@@ -115,5 +112,16 @@ test('the stored channels get the new guide when the playlist fails', async () =
 
   await importSources(server, { playlist: '', guide: QUIZ_GUIDE })
 
-  assert.deepEqual(await listTitles(), ['Quiz'])
+  assert.deepEqual(await listImportedTitles(server), ['Quiz'])
+})
+
+test('the previous guide stays while a backup holds a lock on it', async (t) => {
+  await importSources(server)
+  const backupClient = await server.database.connect()
+  t.after(() => backupClient.release(true))
+  await backupClient.query('BEGIN; LOCK TABLE programs IN ACCESS SHARE MODE')
+
+  await importSources(server, { guide: QUIZ_GUIDE })
+
+  assert.deepEqual(await listImportedTitles(server), ['Evening News'])
 })

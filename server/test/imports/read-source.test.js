@@ -7,7 +7,7 @@ import parseBasicAuth from 'basic-auth'
 
 import { startHttpServer, stopHttpServer } from '#server/http/server.js'
 import { readSource } from '#server/imports/read-source.js'
-import { serveSource } from '#test/helpers/sources.js'
+import { startSourceServer } from '#test/helpers/source-server.js'
 
 const CONTENT = '<tv>Café</tv>'
 
@@ -15,8 +15,9 @@ function readText (location, options) {
   return text(readSource({ location, maxSizeMb: 1, ...options }))
 }
 
-function serveBytes (testContext, bytes) {
-  return serveSource(testContext, (request, response) => response.end(bytes))
+async function serveBytes (testContext, bytes) {
+  const source = await startSourceServer(testContext, (request, response) => response.end(bytes))
+  return source.origin
 }
 
 for (const [description, bytes] of [
@@ -36,7 +37,7 @@ test('decodes the encoding that the XML declaration names', async (t) => {
 })
 
 test('decompresses gzip behind a redirect, without .gz in the URL', async (t) => {
-  const origin = await serveSource(t, (request, response) => {
+  const { origin } = await startSourceServer(t, (request, response) => {
     if (request.url === '/guide') response.writeHead(302, { Location: '/download' }).end()
     else response.end(gzipSync(CONTENT))
   })
@@ -45,7 +46,7 @@ test('decompresses gzip behind a redirect, without .gz in the URL', async (t) =>
 })
 
 test('sends the login of a URL as HTTP Basic', async (t) => {
-  const origin = await serveSource(t, (request, response) => {
+  const { origin } = await startSourceServer(t, (request, response) => {
     response.end(JSON.stringify(parseBasicAuth(request)))
   })
 
@@ -82,7 +83,9 @@ for (const [description, handleRequest, message] of [
   ]
 ]) {
   test(`names the cause when the source ${description}`, async (t) => {
-    await assert.rejects(readText(await serveSource(t, handleRequest)), { message })
+    const { origin } = await startSourceServer(t, handleRequest)
+
+    await assert.rejects(readText(origin), { message })
   })
 }
 
@@ -91,7 +94,7 @@ for (const [description, handleRequest] of [
   ['stalls in the body', (request, response) => response.write(CONTENT)]
 ]) {
   test(`times out when the source ${description}`, async (t) => {
-    const origin = await serveSource(t, handleRequest)
+    const { origin } = await startSourceServer(t, handleRequest)
 
     await assert.rejects(readText(origin, { idleTimeoutMs: 300 }), /The download timed out/)
   })

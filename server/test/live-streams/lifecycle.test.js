@@ -3,17 +3,11 @@ import { randomUUID } from 'node:crypto'
 import { test } from 'node:test'
 
 import { insertChannel } from '#test/helpers/guide-factories.js'
-import { openPlayer, tuneChannel, waitForStreamState } from '#test/helpers/live-streams.js'
+import {
+  openPlayer, setUpChannel, tuneChannel, waitForStreamState
+} from '#test/helpers/live-streams.js'
 import { startRecorderServer, startRecording } from '#test/helpers/recorder.js'
-import { startStreamSource } from '#test/helpers/stream-source.js'
 import { waitUntil } from '#test/helpers/wait-until.js'
-
-async function setUpChannel (testContext, overrides) {
-  const source = await startStreamSource(testContext)
-  const server = await startRecorderServer(testContext, overrides)
-  const channel = await insertChannel(server.database, { streamUrl: source.streamUrl })
-  return { source, server, channel }
-}
 
 test('a repeated request with the same id creates one stream', async (t) => {
   const { server, channel } = await setUpChannel(t)
@@ -35,7 +29,7 @@ test('refuses a channel that has left the playlist', async (t) => {
   await server.api.post('/live-streams').send({ channelId: channel.id }).expect(404)
 })
 
-test('with all tuners in use, only a channel that is already tuned can be watched', async (t) => {
+test('with all tuners in use, another channel is refused', async (t) => {
   const { server, channel } = await setUpChannel(t, { config: { tunerCount: 1 } })
   const otherChannel = await insertChannel(server.database)
   await tuneChannel(server, channel)
@@ -44,6 +38,12 @@ test('with all tuners in use, only a channel that is already tuned can be watche
     await server.api.post('/live-streams').send({ channelId: otherChannel.id }).expect(409)
 
   assert.equal(problem.code, 'no_tuner_available')
+})
+
+test('with all tuners in use, a channel that is already tuned can be watched', async (t) => {
+  const { server, channel } = await setUpChannel(t, { config: { tunerCount: 1 } })
+  await tuneChannel(server, channel)
+
   await server.api.post('/live-streams').send({ channelId: channel.id }).expect(201)
 })
 

@@ -2,20 +2,18 @@ import assert from 'node:assert/strict'
 import { readFile } from 'node:fs/promises'
 import { test } from 'node:test'
 
-import { insertChannel } from '#test/helpers/guide-factories.js'
-import { openPlayer, tuneChannel, waitForStreamState } from '#test/helpers/live-streams.js'
+import { openPlayer, setUpChannel, tuneChannel } from '#test/helpers/live-streams.js'
 import { getClip } from '#test/helpers/media-clips.js'
 import {
-  finishProgram, startRecorderServer, startRecording, waitForGrowth, waitForRecording
+  finishProgram, setUpRecording, startRecorderServer, startRecording, waitForGrowth,
+  waitForRecording
 } from '#test/helpers/recorder.js'
-import { startSourceServer, startStreamSource } from '#test/helpers/stream-source.js'
+import { startSourceServer } from '#test/helpers/source-server.js'
 import { countContinuityErrors, hasWholePackets } from '#test/helpers/transport-stream.js'
 import { waitUntil } from '#test/helpers/wait-until.js'
 
 test('a viewer who joins a recorded channel and releases twice leaves it recording', async (t) => {
-  const source = await startStreamSource(t)
-  const server = await startRecorderServer(t)
-  const { channel, program, recording } = await startRecording(server, { source })
+  const { source, server, channel, program, recording } = await setUpRecording(t)
   const stream = await tuneChannel(server, channel)
   const player = await openPlayer(server, stream.httpUrl)
   await player.waitForBytes(10_000)
@@ -50,27 +48,8 @@ test('a viewer who stops reading is disconnected, and the recording loses nothin
   assert.equal(countContinuityErrors(await readFile(recording.filePath)), 0)
 })
 
-test('a stream is released when it has no reader, and not while it has one', async (t) => {
-  const source = await startStreamSource(t)
-  const server = await startRecorderServer(t, { timeouts: { liveIdleTimeoutMs: 3000 } })
-  const channel = await insertChannel(server.database, { streamUrl: source.streamUrl })
-  const watchedStream = await tuneChannel(server, channel)
-  const player = await openPlayer(server, watchedStream.httpUrl)
-  await player.waitForBytes(1)
-
-  const abandonedStream = await tuneChannel(server, channel)
-  assert.equal((await waitForStreamState(server, abandonedStream, 'ended')).endReason, 'idle')
-  await waitForStreamState(server, watchedStream, 'live')
-
-  player.response.destroy()
-  assert.equal((await waitForStreamState(server, watchedStream, 'ended')).endReason, 'idle')
-  await waitUntil(() => source.countConnections() === 0)
-})
-
 test('a viewer stays connected while the source reconnects', async (t) => {
-  const source = await startStreamSource(t)
-  const server = await startRecorderServer(t)
-  const channel = await insertChannel(server.database, { streamUrl: source.streamUrl })
+  const { source, server, channel } = await setUpChannel(t)
   const player = await openPlayer(server, (await tuneChannel(server, channel)).httpUrl)
   await player.waitForBytes(1)
 
@@ -83,9 +62,7 @@ test('a viewer stays connected while the source reconnects', async (t) => {
 })
 
 test('answers HEAD with the headers of an unseekable video', async (t) => {
-  const source = await startStreamSource(t)
-  const server = await startRecorderServer(t)
-  const channel = await insertChannel(server.database, { streamUrl: source.streamUrl })
+  const { server, channel } = await setUpChannel(t)
   const { httpUrl } = await tuneChannel(server, channel)
 
   const { status, headers } = await fetch(server.origin + httpUrl, { method: 'HEAD' })

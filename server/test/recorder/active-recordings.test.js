@@ -4,26 +4,23 @@ import { test } from 'node:test'
 
 import { addHours, addMinutes, subMinutes } from 'date-fns'
 
+import { getJson } from '#test/helpers/api.js'
 import { insertChannel } from '#test/helpers/guide-factories.js'
 import {
-  finishProgram, scheduleProgram, startRecorderServer, startRecording, waitForEnd, waitForGrowth,
-  waitForRecording, waitForVideo
+  finishProgram, scheduleProgram, setUpRecording, startRecorderServer, startRecording, waitForEnd,
+  waitForGrowth, waitForRecording, waitForVideo
 } from '#test/helpers/recorder.js'
 import { startStreamSource } from '#test/helpers/stream-source.js'
 import { hasWholePackets } from '#test/helpers/transport-stream.js'
-
-async function setUpRecording (testContext, programOverrides) {
-  const source = await startStreamSource(testContext)
-  const server = await startRecorderServer(testContext, { config: { tunerCount: 1 } })
-  return { server, ...await startRecording(server, { source, ...programOverrides }) }
-}
 
 function extendRecording (server, recording, stop) {
   return server.api.patch(`/active-recordings/${recording.id}`).send({ stop })
 }
 
 test('a program that is already on air starts at once and ends as partial', async (t) => {
-  const { server, program } = await setUpRecording(t, { start: subMinutes(new Date(), 12) })
+  const source = await startStreamSource(t)
+  const server = await startRecorderServer(t)
+  const { program } = await startRecording(server, { source, start: subMinutes(new Date(), 12) })
 
   const recording = await finishProgram(server, program)
 
@@ -37,11 +34,18 @@ test('stopping by hand keeps the file as a partial recording', async (t) => {
 
   await server.api.delete(`/active-recordings/${id}`).expect(204)
 
-  const { body: [recording] } = await server.api.get('/recordings').expect(200)
+  const [recording] = await getJson(server, '/recordings')
   assert.equal(recording.status, 'partial')
   assert.equal(recording.failureReason, 'The recording was stopped by hand (20 min missing).')
   assert.equal(recording.isTruncated, false)
   assert.ok(hasWholePackets(await readFile(recording.filePath)))
+})
+
+test('a recording that was stopped by hand is neither active nor planned again', async (t) => {
+  const { server, recording } = await setUpRecording(t)
+
+  await server.api.delete(`/active-recordings/${recording.id}`).expect(204)
+
   await server.api.get('/active-recordings').expect(200, [])
   await server.api.get('/upcoming-recordings').expect(200, [])
 })
@@ -88,12 +92,12 @@ test('a repeated extension extends once', async (t) => {
   await extendRecording(server, recording, stop).expect(200)
   await extendRecording(server, recording, stop).expect(200)
 
-  const { body: [activeRecording] } = await server.api.get('/active-recordings').expect(200)
+  const [activeRecording] = await getJson(server, '/active-recordings')
   assert.deepEqual(new Date(activeRecording.stop), stop)
 })
 
 test('refuses an extension that would take the tuner of a planned recording', async (t) => {
-  const { server, program, recording } = await setUpRecording(t)
+  const { server, program, recording } = await setUpRecording(t, { config: { tunerCount: 1 } })
   const channel = await insertChannel(server.database)
   await scheduleProgram(server, { channel, title: 'Late Film', start: addMinutes(program.stop, 5) })
 

@@ -4,16 +4,14 @@ import { syncBuiltinESMExports } from 'node:module'
 import path from 'node:path'
 import { test } from 'node:test'
 
-import { addMinutes } from 'date-fns'
-
 import { createCapture } from '#server/recorder/capture.js'
+import { getJson } from '#test/helpers/api.js'
 import { insertChannel } from '#test/helpers/guide-factories.js'
 import {
-  finishProgram, scheduleProgram, startRecorderServer, startRecording, waitForEnd, waitForGrowth,
-  waitForRecording
+  finishProgram, recordTenMinutes, scheduleProgram, setUpRecording, startRecorderServer, waitForEnd,
+  waitForGrowth, waitForRecording
 } from '#test/helpers/recorder.js'
 import { buildRecording } from '#test/helpers/recording-factories.js'
-import { startStreamSource } from '#test/helpers/stream-source.js'
 import { countContinuityErrors, hasWholePackets } from '#test/helpers/transport-stream.js'
 import { waitUntil } from '#test/helpers/wait-until.js'
 
@@ -40,16 +38,6 @@ function mockNextFileError (testContext, { functionName, code }) {
   })
 }
 
-/** Records the first 10 minutes of a program of 30 minutes. */
-async function recordTenMinutes (testContext) {
-  const source = await startStreamSource(testContext)
-  const server = await startRecorderServer(testContext, { timeouts: { diskRetryDelayMs: 100 } })
-  const { program, recording } = await startRecording(server, { source })
-  server.setClock(addMinutes(program.start, 10))
-  await waitForGrowth(recording.filePath)
-  return { server, program, filePath: recording.filePath }
-}
-
 /** Waits until the server has received a few more seconds of the test clip. */
 async function waitForPackets (server, program) {
   const { fileSizeBytes: initialSize } = await waitForRecording(server, program)
@@ -68,7 +56,7 @@ test('a full disk ends the recording, keeps its file and frees the tuner', async
   assert.equal(recording.failureReason, 'The recordings disk is full (20 min missing).')
   assert.equal(recording.isTruncated, true)
   assert.ok(hasWholePackets(await readFile(recording.filePath)))
-  assert.deepEqual((await server.api.get('/status').expect(200)).body.tuners, [])
+  assert.deepEqual((await getJson(server, '/status')).tuners, [])
 })
 
 test('a disk that fails for a few seconds loses no packet', async (t) => {
@@ -139,9 +127,7 @@ test('a file that cannot be created fails the recording at once', async (t) => {
 })
 
 test('a file that is deleted from the share while recording fails the recording', async (t) => {
-  const source = await startStreamSource(t)
-  const server = await startRecorderServer(t)
-  const { program, recording: { filePath } } = await startRecording(server, { source })
+  const { server, program, recording: { filePath } } = await setUpRecording(t)
 
   await rm(filePath)
   const recording = await finishProgram(server, program)

@@ -4,10 +4,11 @@ import { test } from 'node:test'
 
 import { addHours, addMinutes, addSeconds } from 'date-fns'
 
+import { getJson } from '#test/helpers/api.js'
 import { insertChannel } from '#test/helpers/guide-factories.js'
 import {
-  finishProgram, scheduleProgram, startRecorderServer, startRecording, waitForEnd, waitForGrowth,
-  waitForVideo
+  finishProgram, scheduleProgram, setUpRecording, startRecorderServer, startRecording, waitForEnd,
+  waitForGrowth, waitForVideo
 } from '#test/helpers/recorder.js'
 import { startStreamSource } from '#test/helpers/stream-source.js'
 
@@ -19,9 +20,7 @@ async function suspendRecording (server, { filePath, time }) {
 }
 
 test('the time for which the server was down is reported as missing', async (t) => {
-  const source = await startStreamSource(t)
-  const server = await startRecorderServer(t)
-  const { program, recording: { filePath } } = await startRecording(server, { source })
+  const { server, program, recording: { filePath } } = await setUpRecording(t)
   await suspendRecording(server, { filePath, time: addMinutes(program.start, 5) })
 
   server.setClock(addMinutes(program.start, 12))
@@ -34,9 +33,7 @@ test('the time for which the server was down is reported as missing', async (t) 
 })
 
 test('a recording whose program ended while the server was down ends without tuning', async (t) => {
-  const source = await startStreamSource(t)
-  const server = await startRecorderServer(t)
-  const { program, recording: { filePath } } = await startRecording(server, { source })
+  const { source, server, program, recording: { filePath } } = await setUpRecording(t)
   await suspendRecording(server, { filePath, time: addMinutes(program.start, 5) })
 
   server.setClock(addMinutes(program.stop, 60))
@@ -73,7 +70,7 @@ test('a program that aired while the server was down is listed once, as failed',
   await server.restart()
   await server.restart()
 
-  const { body: recordings } = await server.api.get('/recordings').expect(200)
+  const recordings = await getJson(server, '/recordings')
   assert.deepEqual(
     recordings.map(({ start, status, failureReason }) => [new Date(start), status, failureReason]),
     [[program.start, 'failed', 'The server was not running.']]

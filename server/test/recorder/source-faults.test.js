@@ -7,20 +7,16 @@ import { addMinutes, addSeconds } from 'date-fns'
 import { insertChannel } from '#test/helpers/guide-factories.js'
 import { getClip } from '#test/helpers/media-clips.js'
 import {
-  finishProgram, scheduleProgram, startRecorderServer, startRecording, waitForActiveState,
-  waitForGrowth
+  finishProgram, recordTenMinutes, scheduleProgram, startRecorderServer, startRecording,
+  waitForActiveState, waitForGrowth
 } from '#test/helpers/recorder.js'
-import { startSourceServer, startStreamSource } from '#test/helpers/stream-source.js'
+import { startSourceServer } from '#test/helpers/source-server.js'
 import { hasWholePackets, isAscending, probeFile } from '#test/helpers/transport-stream.js'
 import { waitUntil } from '#test/helpers/wait-until.js'
 
-test('a source that closes and returns 20 s later continues the same seekable file', async (t) => {
-  const source = await startStreamSource(t)
-  const server = await startRecorderServer(t)
-  const { program, recording: { filePath } } = await startRecording(server, { source })
-  server.setClock(addSeconds(program.start, 600))
-  await waitForGrowth(filePath)
-
+/** Records a program whose source is unavailable from second 600 to second 620. */
+async function recordWithInterruption (testContext) {
+  const { source, server, program, filePath } = await recordTenMinutes(testContext)
   source.status = 503
   source.closeConnections()
   await waitForActiveState(server, 'failed')
@@ -31,10 +27,19 @@ test('a source that closes and returns 20 s later continues the same seekable fi
   source.status = 200
   await waitForActiveState(server, 'recording')
   await waitForGrowth(filePath)
-  const recording = await finishProgram(server, program)
+  return { recording: await finishProgram(server, program), filePath }
+}
+
+test('the 20 s for which a source was closed are reported as missing', async (t) => {
+  const { recording } = await recordWithInterruption(t)
 
   assert.equal(recording.status, 'partial')
   assert.equal(recording.failureReason, 'The channel’s stream was interrupted (20 s missing).')
+})
+
+test('a source that closes and returns continues the same seekable file', async (t) => {
+  const { recording, filePath } = await recordWithInterruption(t)
+
   assert.equal(recording.filePath, filePath)
   assert.ok(hasWholePackets(await readFile(filePath)))
   const { durationSec, videoTimesSec } = await probeFile(filePath)
@@ -72,11 +77,7 @@ test('a source that stalls without closing is reconnected', async (t) => {
 })
 
 test('a source that never returns leaves a partial recording with its real length', async (t) => {
-  const source = await startStreamSource(t)
-  const server = await startRecorderServer(t)
-  const { program, recording: { filePath } } = await startRecording(server, { source })
-  server.setClock(addMinutes(program.start, 10))
-  await waitForGrowth(filePath)
+  const { source, server, program } = await recordTenMinutes(t)
 
   source.status = 503
   source.closeConnections()

@@ -6,7 +6,8 @@ import { insertChannel } from '#test/helpers/guide-factories.js'
 import { openPlayer, tuneChannel } from '#test/helpers/live-streams.js'
 import { encodeClip } from '#test/helpers/media-clips.js'
 import {
-  finishProgram, startRecorderServer, startRecording, waitForGrowth, waitForRecording
+  finishProgram, setUpRecording, startRecorderServer, startRecording, waitForGrowth,
+  waitForRecording
 } from '#test/helpers/recorder.js'
 import { insertRecording } from '#test/helpers/recording-factories.js'
 import { startStreamSource } from '#test/helpers/stream-source.js'
@@ -89,9 +90,7 @@ test('a media URL accepts neither the token of another kind of resource nor an i
 })
 
 test('an active recording plays from its start and follows the file to its end', async (t) => {
-  const source = await startStreamSource(t)
-  const server = await startRecorderServer(t)
-  const { program, recording: { httpUrl, filePath } } = await startRecording(server, { source })
+  const { server, program, recording: { httpUrl, filePath } } = await setUpRecording(t)
 
   const player = await openPlayer(server, httpUrl)
   await waitForGrowth(filePath)
@@ -103,9 +102,7 @@ test('an active recording plays from its start and follows the file to its end',
 })
 
 test('answers HEAD for an active recording without a length', async (t) => {
-  const source = await startStreamSource(t)
-  const server = await startRecorderServer(t)
-  const { recording } = await startRecording(server, { source })
+  const { server, recording } = await setUpRecording(t)
 
   const { status, headers } = await fetch(server.origin + recording.httpUrl, { method: 'HEAD' })
 

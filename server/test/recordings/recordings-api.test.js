@@ -6,11 +6,12 @@ import { test } from 'node:test'
 
 import { addMinutes } from 'date-fns'
 
+import { getJson } from '#test/helpers/api.js'
 import { startRecorderServer } from '#test/helpers/recorder.js'
 import { insertRecording } from '#test/helpers/recording-factories.js'
 
-async function listRecordingIds (server, query = {}) {
-  const { body: recordings } = await server.api.get('/recordings').query(query).expect(200)
+async function listRecordingIds (server, query) {
+  const recordings = await getJson(server, '/recordings', query)
   return recordings.map(({ id }) => id)
 }
 

@@ -4,7 +4,7 @@ import { test } from 'node:test'
 import {
   buildActiveRecording, buildProgram, createDate, createPlan, findEntry, listStatuses
 } from '#test/helpers/planner.js'
-import { buildOnceSchedule, buildSchedule } from '#test/helpers/schedules.js'
+import { buildOnceSchedule, buildSchedule } from '#test/helpers/schedule-factories.js'
 
 const news = buildProgram({ start: createDate('20:00'), stop: createDate('21:00') })
 const newsSchedule = buildSchedule({ priority: 'low', postMin: 5 })

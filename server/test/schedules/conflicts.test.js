@@ -4,7 +4,7 @@ import { test } from 'node:test'
 import {
   buildProgram, createDate, createPlan, findEntry, listStatuses
 } from '#test/helpers/planner.js'
-import { buildOnceSchedule, buildSchedule } from '#test/helpers/schedules.js'
+import { buildOnceSchedule, buildSchedule } from '#test/helpers/schedule-factories.js'
 
 function planPaddedPrograms ({ programs, tunerCount }) {
   const schedules = programs.map((program) => buildOnceSchedule(program, { preMin: 2, postMin: 5 }))

@@ -4,7 +4,7 @@ import { test } from 'node:test'
 import {
   buildActiveRecording, buildHistory, buildProgram, createDate, createPlan, findEntry, listStatuses
 } from '#test/helpers/planner.js'
-import { buildOnceSchedule, buildSchedule } from '#test/helpers/schedules.js'
+import { buildOnceSchedule, buildSchedule } from '#test/helpers/schedule-factories.js'
 
 const premiere = buildProgram({ episodeKey: 's1e1' })
 const repeat = buildProgram({ episodeKey: 's1e1', start: createDate('20:00', 2) })

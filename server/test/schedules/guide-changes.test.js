@@ -1,13 +1,13 @@
 import assert from 'node:assert/strict'
 import { afterEach, beforeEach, test } from 'node:test'
 
-import { addHours, addMinutes, startOfHour } from 'date-fns'
+import { addHours, addMinutes } from 'date-fns'
 
 import { insertChannel, insertProgram } from '#test/helpers/guide-factories.js'
-import { insertOnceSchedule, insertTestSchedule } from '#test/helpers/schedules.js'
+import { insertOnceSchedule, insertTestSchedule } from '#test/helpers/schedule-factories.js'
 import { startTestServer } from '#test/helpers/test-server.js'
 
-const start = startOfHour(addHours(new Date(), 5))
+const start = addHours(new Date(), 5)
 
 let server
 let channel

@@ -6,7 +6,7 @@ import { subDays } from 'date-fns'
 
 import { insertChannel, insertProgram } from '#test/helpers/guide-factories.js'
 import { insertRecording } from '#test/helpers/recording-factories.js'
-import { insertTestSchedule } from '#test/helpers/schedules.js'
+import { insertTestSchedule } from '#test/helpers/schedule-factories.js'
 import { startTestServer } from '#test/helpers/test-server.js'
 
 let server

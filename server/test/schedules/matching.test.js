@@ -2,7 +2,7 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
 import { buildProgram, createDate, createPlan, listStatuses } from '#test/helpers/planner.js'
-import { buildOnceSchedule, buildSchedule } from '#test/helpers/schedules.js'
+import { buildOnceSchedule, buildSchedule } from '#test/helpers/schedule-factories.js'
 
 function listMatches (scheduleOverrides, programOverrides) {
   const programs = programOverrides.map((overrides) => buildProgram(overrides))

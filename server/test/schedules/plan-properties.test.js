@@ -8,9 +8,9 @@ import { willRecord } from '#server/schedules/planner/plan-recordings.js'
 import {
   buildActiveRecording, buildProgram, createDate, createPlan
 } from '#test/helpers/planner.js'
-import { buildSchedule } from '#test/helpers/schedules.js'
+import { buildSchedule } from '#test/helpers/schedule-factories.js'
 
-const RUN_OPTIONS = { seed: 20270111, numRuns: 500 }
+const PROPERTY_OPTIONS = { seed: 20270111, numRuns: 500 }
 const TITLES = ['A', 'B', 'C', 'D']
 
 const timeArbitrary = fc.nat(48).map((step) => addMinutes(createDate('18:00'), step * 5))
@@ -52,7 +52,7 @@ function assertWithinTunerCount (plan, { tunerCount, now }) {
 test('no plan needs more tuners than there are', () => {
   fc.assert(fc.property(inputsArbitrary, (inputs) => {
     assertWithinTunerCount(createPlan(inputs), inputs)
-  }), RUN_OPTIONS)
+  }), PROPERTY_OPTIONS)
 })
 
 test('no plan needs more tuners than there are after schedules change during recordings', () => {
@@ -69,7 +69,7 @@ test('no plan needs more tuners than there are after schedules change during rec
     const plan = createPlan({ ...inputs, schedules: [newSchedule, ...schedules], activeRecordings })
 
     assertWithinTunerCount(plan, inputs)
-  }), RUN_OPTIONS)
+  }), PROPERTY_OPTIONS)
 })
 
 test('padding is cut, but never the program itself', () => {
@@ -77,7 +77,7 @@ test('padding is cut, but never the program itself', () => {
     createPlan(inputs)
       .filter(willRecord)
       .every((entry) => entry.recordStart <= entry.start && entry.stop <= entry.recordStop)
-  ), RUN_OPTIONS)
+  ), PROPERTY_OPTIONS)
 })
 
 test('a conflict names recording programs on at least as many channels as there are tuners', () => {
@@ -90,5 +90,5 @@ test('a conflict names recording programs on at least as many channels as there 
         .map(({ channelId }) => channelId)
       assert.ok(new Set(channelIds).size >= inputs.tunerCount)
     }
-  }), RUN_OPTIONS)
+  }), PROPERTY_OPTIONS)
 })

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict'
 import { randomUUID } from 'node:crypto'
 import { afterEach, beforeEach, test } from 'node:test'
 
+import { getJson } from '#test/helpers/api.js'
 import { insertChannel, insertProgram } from '#test/helpers/guide-factories.js'
 import { startTestServer } from '#test/helpers/test-server.js'
 
@@ -20,11 +21,6 @@ afterEach(() => server.stop())
 
 async function createSchedule (input) {
   const { body } = await server.api.post('/schedules').send(input).expect(201)
-  return body
-}
-
-async function getJson (path) {
-  const { body } = await server.api.get(path).expect(200)
   return body
 }
 
@@ -74,15 +70,15 @@ test('a repeated create with the same id makes one schedule', async () => {
 
   await Promise.all([createSchedule(input), createSchedule(input)])
 
-  assert.equal((await getJson('/schedules')).length, 1)
+  assert.equal((await getJson(server, '/schedules')).length, 1)
 })
 
 test('schedules are listed by name', async () => {
-  for (const name of ['zebra', 'Äpfel', 'Bees']) await createSchedule({ ...SERIES_INPUT, name })
+  for (const name of ['news', 'Été', 'Quiz']) await createSchedule({ ...SERIES_INPUT, name })
 
-  const schedules = await getJson('/schedules')
+  const schedules = await getJson(server, '/schedules')
 
-  assert.deepEqual(schedules.map(({ name }) => name), ['Äpfel', 'Bees', 'zebra'])
+  assert.deepEqual(schedules.map(({ name }) => name), ['Été', 'news', 'Quiz'])
 })
 
 test('pausing a schedule removes its upcoming recordings', async () => {
@@ -90,7 +86,7 @@ test('pausing a schedule removes its upcoming recordings', async () => {
 
   await server.api.put(`/schedules/${schedule.id}`).send({ ...schedule, isActive: false })
 
-  assert.deepEqual(await getJson('/upcoming-recordings'), [])
+  assert.deepEqual(await getJson(server, '/upcoming-recordings'), [])
 })
 
 test('an update with a stale lastModified is refused and changes nothing', async () => {
@@ -101,7 +97,7 @@ test('an update with a stale lastModified is refused and changes nothing', async
   const { body } = await server.api.put(path).send({ ...schedule, name: 'Second edit' }).expect(409)
 
   assert.equal(body.code, 'schedule_modified')
-  assert.equal((await getJson(path)).name, 'First edit')
+  assert.equal((await getJson(server, path)).name, 'First edit')
 })
 
 test('deleting a schedule removes its upcoming recordings', async () => {
@@ -109,7 +105,7 @@ test('deleting a schedule removes its upcoming recordings', async () => {
 
   await server.api.delete(`/schedules/${schedule.id}`).expect(204)
 
-  assert.deepEqual(await getJson('/upcoming-recordings'), [])
+  assert.deepEqual(await getJson(server, '/upcoming-recordings'), [])
 })
 
 test('unknown schedules and programs give 404', async () => {
@@ -125,7 +121,7 @@ test('a conflict is listed as soon as the save returns', async () => {
 
   await createSchedule({ name: 'Film', type: 'once', programId: film.id, priority: 'high' })
 
-  const entries = await getJson('/upcoming-recordings')
+  const entries = await getJson(server, '/upcoming-recordings')
   const conflict = entries.find(({ status }) => status === 'conflict')
   assert.deepEqual([conflict.programId, conflict.conflictingProgramIds], [program.id, [film.id]])
 })
@@ -138,7 +134,7 @@ test('a preview shows a conflict with the stored schedules and saves nothing', a
     .send({ ...SERIES_INPUT, titleRule: 'Film' })
 
   assert.deepEqual(body.upcomingRecordings.map(({ status }) => status), ['conflict'])
-  assert.equal((await getJson('/upcoming-recordings')).length, 1)
+  assert.equal((await getJson(server, '/upcoming-recordings')).length, 1)
 })
 
 test('a preview of an edit does not conflict with the schedule that it replaces', async () => {

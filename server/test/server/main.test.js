@@ -2,8 +2,9 @@ import assert from 'node:assert/strict'
 import path from 'node:path'
 import { after, before, test } from 'node:test'
 
+import { getGuideStatus, writeSources } from '#test/helpers/imports.js'
 import { spawnServer, startServerProcess } from '#test/helpers/server-process.js'
-import { getGuideStatus, serveSource, writeSources } from '#test/helpers/sources.js'
+import { startSilentSource } from '#test/helpers/source-server.js'
 import { createTestEnvironment } from '#test/helpers/test-server.js'
 import { waitUntil } from '#test/helpers/wait-until.js'
 
@@ -35,7 +36,8 @@ test('imports the sources at start', async (t) => {
 })
 
 test('answers while the first import runs', async (t) => {
-  const server = await startServer(t, { PLAYLIST_URL: await serveSource(t, () => {}) })
+  const source = await startSilentSource(t)
+  const server = await startServer(t, { PLAYLIST_URL: source.origin })
 
   assert.equal((await getGuideStatus(server)).isImporting, true)
 })
@@ -51,7 +53,8 @@ test('keeps answering when its log cannot be written', async (t) => {
 
 for (const signal of ['SIGTERM', 'SIGINT']) {
   test(`exits with code 0 on ${signal} during an import`, async (t) => {
-    const server = await startServer(t, { PLAYLIST_URL: await serveSource(t, () => {}) })
+    const source = await startSilentSource(t)
+    const server = await startServer(t, { PLAYLIST_URL: source.origin })
 
     assert.equal(await server.stop(signal), 0)
   })
@@ -77,7 +80,8 @@ test('exits with one message when the database does not exist', async () => {
 })
 
 test('exits with one message when the port is in use', async (t) => {
-  const { port } = new URL(await serveSource(t, () => {}))
+  const source = await startSilentSource(t)
+  const { port } = new URL(source.origin)
 
   assert.match(await readStartupFailure({ PORT: port }), /^Cannot listen .*EADDRINUSE/)
 })

@@ -2,17 +2,13 @@ import assert from 'node:assert/strict'
 import { mkdir, rm } from 'node:fs/promises'
 import { after, before, test } from 'node:test'
 
-import { getGuideStatus, importSources } from '#test/helpers/sources.js'
+import { getJson } from '#test/helpers/api.js'
+import { getGuideStatus, importSources } from '#test/helpers/imports.js'
 import { startTestServer } from '#test/helpers/test-server.js'
 
 let server
 before(async () => { server = await startTestServer({ config: { tunerCount: 3 } }) })
 after(() => server?.stop())
-
-async function getStatus () {
-  const { body } = await server.api.get('/status').expect(200)
-  return body
-}
 
 test('/ping names the server and its version', async () => {
   const { body } = await server.api.get('/ping').expect(200)
@@ -22,13 +18,13 @@ test('/ping names the server and its version', async () => {
 })
 
 test('reports the tuner count, and no tuners while none is in use', async () => {
-  const { tunerCount, tuners } = await getStatus()
+  const { tunerCount, tuners } = await getJson(server, '/status')
 
   assert.deepEqual({ tunerCount, tuners }, { tunerCount: 3, tuners: [] })
 })
 
 test('reports the space on the disk of the recordings directory', async () => {
-  const { freeBytes, totalBytes } = (await getStatus()).diskUsage
+  const { freeBytes, totalBytes } = (await getJson(server, '/status')).diskUsage
 
   assert.ok(freeBytes > 0 && freeBytes <= totalBytes, `freeBytes=${freeBytes} of ${totalBytes}`)
 })
@@ -37,7 +33,7 @@ test('diskUsage is null while the recordings directory is missing', async (t) =>
   await rm(server.config.recordingsDirectory, { recursive: true })
   t.after(() => mkdir(server.config.recordingsDirectory))
 
-  assert.equal((await getStatus()).diskUsage, null)
+  assert.equal((await getJson(server, '/status')).diskUsage, null)
 })
 
 test('reports the number of programs and the end of the last one', async () => {

@@ -9,7 +9,8 @@ import { listFfmpegProcessIds } from '#test/helpers/processes.js'
 import {
   finishProgram, startRecorderServer, startRecording, waitForGrowth
 } from '#test/helpers/recorder.js'
-import { startSourceServer, startStreamSource } from '#test/helpers/stream-source.js'
+import { startSourceServer } from '#test/helpers/source-server.js'
+import { startStreamSource } from '#test/helpers/stream-source.js'
 import { probeFile, readPacketId, splitPackets } from '#test/helpers/transport-stream.js'
 import { waitUntil } from '#test/helpers/wait-until.js'
 

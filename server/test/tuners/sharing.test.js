@@ -4,13 +4,15 @@ import { test } from 'node:test'
 
 import { addMinutes } from 'date-fns'
 
+import { getJson } from '#test/helpers/api.js'
 import { insertChannel } from '#test/helpers/guide-factories.js'
 import { tuneChannel, waitForStreamState } from '#test/helpers/live-streams.js'
 import { getClip } from '#test/helpers/media-clips.js'
 import {
   finishProgram, scheduleProgram, startRecorderServer, startRecording, waitForEnd, waitForVideo
 } from '#test/helpers/recorder.js'
-import { startSourceServer, startStreamSource } from '#test/helpers/stream-source.js'
+import { startSourceServer } from '#test/helpers/source-server.js'
+import { startStreamSource } from '#test/helpers/stream-source.js'
 import { countContinuityErrors, hasWholePackets } from '#test/helpers/transport-stream.js'
 
 const PADDING = { preMin: 2, postMin: 5 }
@@ -114,7 +116,7 @@ test('the status names what holds each tuner', async (t) => {
   const { channel } = await startRecording(server, { source, title: 'Late Film' })
   await tuneChannel(server, channel)
 
-  const { body: status } = await server.api.get('/status').expect(200)
+  const status = await getJson(server, '/status')
 
   assert.deepEqual(status.tuners, [{
     channelId: channel.id,

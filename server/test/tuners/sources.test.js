@@ -5,24 +5,27 @@ import { test } from 'node:test'
 
 import { receiveChannel } from '#server/tuners/receive-channel.js'
 import { SOURCE_FAILURES } from '#server/tuners/source-failures.js'
+import { getJson } from '#test/helpers/api.js'
 import { insertChannel } from '#test/helpers/guide-factories.js'
 import { startHlsSource } from '#test/helpers/hls-source.js'
+import { buildPlaylist } from '#test/helpers/imports.js'
 import { tuneChannel, waitForStreamState } from '#test/helpers/live-streams.js'
 import { getClip } from '#test/helpers/media-clips.js'
 import {
   finishProgram, scheduleProgram, startRecorderServer, waitForActiveState, waitForVideo
 } from '#test/helpers/recorder.js'
-import { startSourceServer, startStreamSource } from '#test/helpers/stream-source.js'
+import { startSourceServer } from '#test/helpers/source-server.js'
+import { startStreamSource } from '#test/helpers/stream-source.js'
 import { waitUntil } from '#test/helpers/wait-until.js'
 
 async function importChannel (server, streamUrl) {
-  await writeFile(server.config.playlistUrl, `#EXTM3U\n#EXTINF:-1 tvg-id="one",One\n${streamUrl}\n`)
+  await writeFile(server.config.playlistUrl, buildPlaylist([{ name: 'One', url: streamUrl }]))
   await server.services.importer.runImport()
-  const { body: [channel] } = await server.api.get('/channels').expect(200)
+  const [channel] = await getJson(server, '/channels')
   return channel
 }
 
-async function readUntilFailure (channel) {
+async function receiveUntilFailure (channel) {
   let byteCount = 0
   const { reason } = await receiveChannel({
     channel: { requestHeaders: {}, ...channel },
@@ -63,7 +66,7 @@ test('sends the request headers with every HLS playlist and segment', async (t) 
 test('omits a request header that contains a line break', async (t) => {
   const source = await startSourceServer(t, (request, response) => response.end())
 
-  await readUntilFailure({
+  await receiveUntilFailure({
     streamUrl: source.streamUrl,
     requestHeaders: { Referer: 'a\r\nX-Injected: 1', 'User-Agent': 'Test/1' }
   })
@@ -94,7 +97,7 @@ test('does not read a local file that an HLS playlist names', async (t) => {
     response.end(`#EXTM3U\n#EXT-X-TARGETDURATION:9\n#EXTINF:9,\nfile:${filePath}\n#EXT-X-ENDLIST\n`)
   })
 
-  const result = await readUntilFailure({ streamUrl: `${source.origin}/index.m3u8` })
+  const result = await receiveUntilFailure({ streamUrl: `${source.origin}/index.m3u8` })
 
   assert.deepEqual(result, { reason: SOURCE_FAILURES.unreadable, byteCount: 0 })
 })
@@ -125,7 +128,7 @@ for (const [status, body, failure] of [
       response.writeHead(status).end(body)
     })
 
-    const { reason } = await readUntilFailure({ streamUrl: source.streamUrl })
+    const { reason } = await receiveUntilFailure({ streamUrl: source.streamUrl })
 
     assert.equal(reason, SOURCE_FAILURES[failure])
   })
@@ -133,7 +136,7 @@ for (const [status, body, failure] of [
 
 for (const protocol of ['http', 'rtsp', 'rtmp']) {
   test(`reports a closed ${protocol} port as unreachable`, async () => {
-    const { reason } = await readUntilFailure({ streamUrl: `${protocol}://127.0.0.1:1/live/1` })
+    const { reason } = await receiveUntilFailure({ streamUrl: `${protocol}://127.0.0.1:1/live/1` })
 
     assert.equal(reason, SOURCE_FAILURES.unreachable)
   })
@@ -144,7 +147,7 @@ test('reports that ffmpeg is not installed', async (t) => {
   t.after(() => Object.assign(process.env, { PATH }))
   process.env.PATH = import.meta.dirname
 
-  const { reason } = await readUntilFailure({ streamUrl: 'http://127.0.0.1:1/' })
+  const { reason } = await receiveUntilFailure({ streamUrl: 'http://127.0.0.1:1/' })
 
   assert.equal(reason, SOURCE_FAILURES.ffmpegUnavailable)
 })

@@ -1,8 +1,8 @@
 import { writeFile } from 'node:fs/promises'
 
 import { parseGuide } from '#server/guide/parse-guide.js'
-import { startHttpServer } from '#server/http/server.js'
 import { createSkipReport } from '#server/imports/skip-report.js'
+import { getJson } from './api.js'
 
 /** Returns an M3U playlist. An entry has a `name`, and optionally a `tvgId`, `group` and `url`. */
 export function buildPlaylist (entries) {
@@ -56,8 +56,7 @@ export async function writeSources ({ playlistUrl, guideUrl }, { playlist, guide
 }
 
 export async function getGuideStatus (server) {
-  const { body } = await server.api.get('/status').expect(200)
-  return body.guide
+  return (await getJson(server, '/status')).guide
 }
 
 /** Writes the source files, imports them and resolves with the GuideStatus. */
@@ -68,15 +67,11 @@ export async function importSources (server, sources) {
 }
 
 /** Lists the programs of the year in which `buildProgramXml` puts them. */
-export async function listImportedPrograms (server) {
+export function listImportedPrograms (server) {
   const range = { from: '2090-01-01T00:00:00Z', to: '2091-01-01T00:00:00Z' }
-  const { body } = await server.api.get('/programs').query(range).expect(200)
-  return body
+  return getJson(server, '/programs', range)
 }
 
-/** Serves `handleRequest` on a loopback port until the test ends, and resolves with the origin. */
-export async function serveSource (testContext, handleRequest) {
-  const server = await startHttpServer(handleRequest, { host: '127.0.0.1', port: 0 })
-  testContext.after(() => server.close().closeAllConnections())
-  return `http://127.0.0.1:${server.address().port}`
+export async function listImportedTitles (server) {
+  return (await listImportedPrograms(server)).map(({ title }) => title)
 }
