@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native'
 import { useTheme } from 'react-native-paper'
 
-import { spacing, TOUCH_TARGET_SIZE } from '#app/styles/metrics.js'
+import { COMPACT_MAX_FONT_SCALE, spacing, TOUCH_TARGET_SIZE } from '#app/styles/metrics.js'
 import { Icon } from './icon.jsx'
 import { Spinner } from './spinner.jsx'
 import { Text } from './text.jsx'
@@ -37,7 +37,14 @@ export function Button ({
     >
       {loading && <Spinner color={contentColor} />}
       {!loading && icon && <Icon name={icon} size={18} color={contentColor} />}
-      <Text variant='button' color={contentColor} style={styles.label}>{label}</Text>
+      <Text
+        variant='button'
+        color={contentColor}
+        maxFontSizeMultiplier={compact ? COMPACT_MAX_FONT_SCALE : undefined}
+        style={styles.label}
+      >
+        {label}
+      </Text>
     </Touchable>
   )
 }

@@ -55,6 +55,7 @@ export function SegmentedControl ({ label, options, value, multiple, disabled, o
 
 const styles = StyleSheet.create({
   control: { minHeight: TOUCH_TARGET_SIZE, flexDirection: 'row', borderWidth: 1 },
-  segment: { flex: 1, justifyContent: 'center', padding: spacing.xs },
+  // Overlaps the border, so that a segment is as tall as the control.
+  segment: { flex: 1, justifyContent: 'center', marginVertical: -1, padding: spacing.xs },
   label: { textAlign: 'center' }
 })

@@ -59,6 +59,8 @@ const styles = StyleSheet.create({
     flex: 1,
     minWidth: 0,
     alignSelf: 'stretch',
+    // Overlaps the border, so that the whole height takes a press.
+    marginVertical: -1,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
     fontFamily: typography.body.fontFamily,

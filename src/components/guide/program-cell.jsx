@@ -11,13 +11,9 @@ import { CellLabel } from './cell-label.jsx'
 import { cellStyle } from './grid-styles.js'
 
 // The narrowest label that has room for each kind of content.
-const MIN_WIDTHS = {
-  title: 40,
-  startTime: 52,
-  twoLineTitle: 100,
-  timeRange24Hour: 110,
-  timeRange12Hour: 150
-}
+const MIN_WIDTHS = { title: 40, twoLineTitle: 100 }
+const MIN_24_HOUR_WIDTHS = { startTime: 52, timeRange: 110 }
+const MIN_12_HOUR_WIDTHS = { startTime: 72, timeRange: 150 }
 
 export const ProgramCell = memo(function ProgramCell ({
   program, phase, mark, left, width, labelWidth, channelName, timeFormat, scrollX, onOpen
@@ -67,9 +63,9 @@ export const ProgramCell = memo(function ProgramCell ({
 
 function formatTimeToFit (program, { labelWidth, timeFormat }) {
   const { uses24HourClock, formatTime, formatTimeRange } = timeFormat
-  const minRangeWidth = uses24HourClock ? MIN_WIDTHS.timeRange24Hour : MIN_WIDTHS.timeRange12Hour
-  if (labelWidth >= minRangeWidth) return formatTimeRange(program)
-  return labelWidth >= MIN_WIDTHS.startTime ? formatTime(program.start) : null
+  const minWidths = uses24HourClock ? MIN_24_HOUR_WIDTHS : MIN_12_HOUR_WIDTHS
+  if (labelWidth >= minWidths.timeRange) return formatTimeRange(program)
+  return labelWidth >= minWidths.startTime ? formatTime(program.start) : null
 }
 
 function getBackgroundRole ({ phase, mark }) {

@@ -8,7 +8,7 @@ import { joinLabels } from '#app/formatting/labels.js'
 import { useAiringsById } from '#app/hooks/use-airings-by-id.js'
 import { useChannelsById } from '#app/hooks/use-channels-by-id.js'
 import { paths } from '#app/navigation/paths.js'
-import { SCHEDULE_TYPE_LABELS, formatScheduleChannel } from '#app/schedules/schedule-labels.js'
+import { formatScheduleChannel, SCHEDULE_TYPE_LABELS } from '#app/schedules/schedule-labels.js'
 import { AiringActions } from './airing-actions.jsx'
 
 /** The schedule of a program and, while it is in the plan, the status of its `airing`. */
@@ -32,7 +32,7 @@ export function ScheduleSection ({ airing, options: { schedule, isRecording }, p
         {!airing && (
           <Text variant='row'>{schedule.isActive ? 'Records later episodes' : 'Paused'}</Text>
         )}
-        {schedule && <Text variant='metadata' numberOfLines={2}>{summary}</Text>}
+        {schedule && <Text variant='metadata'>{summary}</Text>}
       </SectionRow>
       {airing && (
         <AiringActions

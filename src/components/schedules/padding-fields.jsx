@@ -1,11 +1,12 @@
 import { useFormState } from 'react-hook-form'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { FormTextField } from '#app/components/common/form-text-field.jsx'
 import { InlineMessage } from '#app/components/common/inline-message.jsx'
 import { spacing } from '#app/styles/metrics.js'
 import { LockableField } from './lockable-field.jsx'
 
+const MIN_FIELD_WIDTH = 104
 const FIELDS = [
   { name: 'preMin', label: 'Start early' },
   { name: 'postMin', label: 'End late' }
@@ -13,19 +14,21 @@ const FIELDS = [
 
 export function PaddingFields ({ schedule, control }) {
   const { errors } = useFormState({ control })
+  const { fontScale } = useWindowDimensions()
+  const fieldStyle = { flexGrow: 1, flexBasis: MIN_FIELD_WIDTH * fontScale }
 
   return (
     <View style={styles.fields}>
       <View style={styles.row}>
         {FIELDS.map((field) => (
-          <LockableField key={field.name} schedule={schedule} style={styles.field} {...field}>
+          <LockableField key={field.name} schedule={schedule} style={fieldStyle} {...field}>
             <FormTextField
               hidesError
               selectTextOnFocus
               control={control}
               unit='min'
               inputMode='numeric'
-              style={styles.field}
+              style={fieldStyle}
               {...field}
             />
           </LockableField>
@@ -38,6 +41,5 @@ export function PaddingFields ({ schedule, control }) {
 
 const styles = StyleSheet.create({
   fields: { gap: spacing.xs },
-  row: { flexDirection: 'row', gap: spacing.sm },
-  field: { flex: 1 }
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm }
 })

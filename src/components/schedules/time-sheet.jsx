@@ -69,6 +69,12 @@ export function TimeSheet ({ title, initialTime, onSelect, onClear, onDismiss })
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: PAGE_MARGIN, paddingTop: spacing.lg },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, padding: PAGE_MARGIN },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    gap: spacing.sm,
+    padding: PAGE_MARGIN
+  },
   modeButton: { marginRight: 'auto' }
 })

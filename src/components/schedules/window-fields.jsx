@@ -1,7 +1,7 @@
 import { set } from 'date-fns'
 import { useState } from 'react'
 import { useController } from 'react-hook-form'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { Badge } from '#app/components/common/badge.jsx'
 import { ButtonField } from '#app/components/common/button-field.jsx'
@@ -14,10 +14,13 @@ import { TimeSheet } from './time-sheet.jsx'
 // No zone changes its clocks on this day, so every time exists.
 const REFERENCE_DAY = new Date(2001, 0, 10)
 const SHEET_TITLES = { windowStart: 'Starts from', windowEnd: 'Starts before' }
+const MIN_FIELD_WIDTH = 104
+const BADGE_WIDTH = 56
 
 /** The two times between which a program must start. */
 export function WindowFields ({ control }) {
   const { formatTime } = useTimeFormat()
+  const minFieldWidth = MIN_FIELD_WIDTH * useWindowDimensions().fontScale
   const start = useController({ control, name: 'windowStart' })
   const end = useController({ control, name: 'windowEnd' })
   const [editedField, setEditedField] = useState(null)
@@ -41,7 +44,7 @@ export function WindowFields ({ control }) {
           placeholder='Any time'
           invalid={start.fieldState.invalid}
           onPress={() => setEditedField('windowStart')}
-          style={styles.field}
+          style={[styles.field, { flexBasis: minFieldWidth }]}
         />
         <ButtonField
           label='Until'
@@ -50,7 +53,7 @@ export function WindowFields ({ control }) {
           trailing={endsNextDay && <Badge label='+1 day' uppercase={false} />}
           invalid={end.fieldState.invalid}
           onPress={() => setEditedField('windowEnd')}
-          style={[styles.field, endsNextDay && styles.fieldWithBadge]}
+          style={[styles.field, { flexBasis: minFieldWidth + (endsNextDay ? BADGE_WIDTH : 0) }]}
         />
       </View>
       <InlineMessage message={(start.fieldState.error ?? end.fieldState.error)?.message} />
@@ -70,6 +73,5 @@ export function WindowFields ({ control }) {
 const styles = StyleSheet.create({
   fields: { gap: spacing.xs },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  field: { flexGrow: 1, flexBasis: 104 },
-  fieldWithBadge: { flexBasis: 160 }
+  field: { flexGrow: 1 }
 })

@@ -7,6 +7,7 @@ import { ProgramMark } from '#app/components/programs/program-mark.jsx'
 import { formatLength } from '#app/formatting/durations.js'
 import { foldText } from '#app/formatting/fold-text.js'
 import { formatEpisodeNumber, joinLabels } from '#app/formatting/labels.js'
+import { useHasLargeFont } from '#app/hooks/use-has-large-font.js'
 import { useOpenProgram } from '#app/hooks/use-open-program.js'
 import { useTimeFormat } from '#app/hooks/use-time-format.js'
 import { COMPACT_MAX_FONT_SCALE, spacing } from '#app/styles/metrics.js'
@@ -15,6 +16,7 @@ import { EmphasizedMatch } from './emphasized-match.jsx'
 export function ResultRow ({ program, channel, mark, isOnNow, searchText }) {
   const { formatTime } = useTimeFormat()
   const openProgram = useOpenProgram()
+  const extraLineCount = useHasLargeFont() ? 2 : 0
   const { title, episodeTitle } = program
 
   const isTitleMatch = foldText(title).includes(foldText(searchText))
@@ -39,8 +41,10 @@ export function ResultRow ({ program, channel, mark, isOnNow, searchText }) {
       }
       onPress={() => openProgram(program)}
     >
-      <Text numberOfLines={2}><EmphasizedMatch text={title} searchText={searchText} /></Text>
-      <Text variant='metadata' numberOfLines={isTitleMatch ? 1 : 2}>
+      <Text numberOfLines={2 + extraLineCount}>
+        <EmphasizedMatch text={title} searchText={searchText} />
+      </Text>
+      <Text variant='metadata' numberOfLines={(isTitleMatch ? 1 : 2) + extraLineCount}>
         {details}
         {Boolean(details && episodeTitle) && ' · '}
         {Boolean(episodeTitle) && <EmphasizedMatch text={episodeTitle} searchText={searchText} />}
