@@ -10,11 +10,14 @@ import { waitUntil } from './wait-until.js'
 const MAIN_PATH = path.join(import.meta.dirname, '../../src/main.js')
 
 /** Runs src/main.js. `exitCode` is a promise; `logLines` collects stdout and stderr. */
-export function spawnServer (variables) {
-  const child = spawn(process.execPath, [MAIN_PATH], { env: { ...process.env, ...variables } })
+export function spawnServer (variables, { stdout = 'pipe' } = {}) {
+  const child = spawn(process.execPath, [MAIN_PATH], {
+    env: { ...process.env, ...variables },
+    stdio: ['ignore', stdout, 'pipe']
+  })
   const exitCode = once(child, 'close').then(([code]) => code)
   const logLines = []
-  for (const input of [child.stdout, child.stderr]) {
+  for (const input of [child.stdout, child.stderr].filter(Boolean)) {
     createInterface({ input }).on('line', (line) => logLines.push(line))
   }
   return { child, exitCode, logLines }

@@ -1,12 +1,12 @@
 import assert from 'node:assert/strict'
 import fs, { open, readFile, rename, rm, writeFile } from 'node:fs/promises'
-import { syncBuiltinESMExports } from 'node:module'
 import path from 'node:path'
 import { test } from 'node:test'
 
 import { createCapture } from '#server/recorder/capture.js'
 import { getJson } from '#test/helpers/api.js'
 import { insertChannel } from '#test/helpers/guide-factories.js'
+import { createSystemError, mockBuiltinFunction } from '#test/helpers/mock-builtin.js'
 import {
   finishProgram, recordTenMinutes, scheduleProgram, setUpRecording, startRecorderServer, waitForEnd,
   waitForGrowth, waitForRecording
@@ -21,21 +21,14 @@ const MEBIBYTE = 1024 * 1024
 async function mockWriteError (testContext, code) {
   const fileHandle = await open(import.meta.filename)
   await fileHandle.close()
-  const error = Object.assign(new Error('write failed'), { code })
-  const rejectWrite = () => Promise.reject(error)
+  const rejectWrite = () => Promise.reject(createSystemError(code))
   return testContext.mock.method(Object.getPrototypeOf(fileHandle), 'appendFile', rejectWrite).mock
 }
 
 /** Makes the next call of a function of `node:fs/promises` reject with `code`. */
 function mockNextFileError (testContext, { functionName, code }) {
-  const error = Object.assign(new Error(`${functionName} failed`), { code })
-  const { mock } = testContext.mock.method(fs, functionName)
-  mock.mockImplementationOnce(() => Promise.reject(error))
-  syncBuiltinESMExports()
-  testContext.after(() => {
-    mock.restore()
-    syncBuiltinESMExports()
-  })
+  mockBuiltinFunction(testContext, fs, functionName)
+    .mockImplementationOnce(() => Promise.reject(createSystemError(code)))
 }
 
 /** Waits until the server has received a few more seconds of the test clip. */
@@ -124,6 +117,16 @@ test('a file that cannot be created fails the recording at once', async (t) => {
 
   assert.equal(recording.status, 'failed')
   assert.equal(recording.failureReason, 'The server could not write to the recordings disk.')
+})
+
+test('a read-only disk is reported as a missing permission', async (t) => {
+  const server = await startRecorderServer(t)
+  const channel = await insertChannel(server.database)
+  mockNextFileError(t, { functionName: 'mkdir', code: 'EROFS' })
+
+  const { failureReason } = await waitForEnd(server, await scheduleProgram(server, { channel }))
+
+  assert.equal(failureReason, 'The server is not allowed to write to the recordings folder.')
 })
 
 test('a file that is deleted from the share while recording fails the recording', async (t) => {

@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict'
+import { open } from 'node:fs/promises'
 import path from 'node:path'
 import { after, before, test } from 'node:test'
 
+import { listImportResults } from '#server/imports/queries.js'
 import { getGuideStatus, writeSources } from '#test/helpers/imports.js'
 import { spawnServer, startServerProcess } from '#test/helpers/server-process.js'
 import { startSilentSource } from '#test/helpers/source-server.js'
@@ -42,13 +44,28 @@ test('answers while the first import runs', async (t) => {
   assert.equal((await getGuideStatus(server)).isImporting, true)
 })
 
-test('keeps answering when its log cannot be written', async (t) => {
+test('keeps answering when the reader of its log has gone', async (t) => {
   const server = await startServer(t)
 
   server.child.stdout.destroy()
   await server.api.get('/logged-as-not-found').expect(404)
 
   await server.api.get('/status').expect(200)
+})
+
+test('keeps running when its log file cannot be written', async (t) => {
+  const { variables, database, remove } = await createTestEnvironment()
+  t.after(remove)
+  const readOnlyFile = await open(import.meta.filename, 'r')
+  t.after(() => readOnlyFile.close())
+
+  const { child, exitCode } = spawnServer(variables, { stdout: readOnlyFile.fd })
+  t.after(() => child.kill('SIGKILL'))
+  // The result of an import is logged before it is stored.
+  await waitUntil(async () => child.exitCode !== null || (await listImportResults(database))[0])
+  child.kill()
+
+  assert.equal(await exitCode, 0)
 })
 
 for (const signal of ['SIGTERM', 'SIGINT']) {

@@ -1,4 +1,6 @@
 import assert from 'node:assert/strict'
+import childProcess from 'node:child_process'
+import { EventEmitter } from 'node:events'
 import { writeFile } from 'node:fs/promises'
 import path from 'node:path'
 import { test } from 'node:test'
@@ -11,6 +13,7 @@ import { startHlsSource } from '#test/helpers/hls-source.js'
 import { buildPlaylist } from '#test/helpers/imports.js'
 import { tuneChannel, waitForStreamState } from '#test/helpers/live-streams.js'
 import { getClip } from '#test/helpers/media-clips.js'
+import { createSystemError, mockBuiltinFunction } from '#test/helpers/mock-builtin.js'
 import {
   finishProgram, scheduleProgram, startRecorderServer, waitForActiveState, waitForVideo
 } from '#test/helpers/recorder.js'
@@ -117,6 +120,18 @@ test('keeps the provider URL out of the log and the failure reason', async (t) =
   assert.doesNotMatch(server.logLines.join(''), /hunter2/)
 })
 
+test('keeps the host name of the provider out of the log', async (t) => {
+  const server = await startRecorderServer(t)
+  // A label of more than 63 characters fails to resolve without a DNS query.
+  const streamUrl = `rtmp://${'hunter2'.repeat(10)}.invalid/live/1`
+  const channel = await insertChannel(server.database, { streamUrl })
+
+  await waitForStreamState(server, await tuneChannel(server, channel), 'failed')
+
+  assert.match(server.logLines.join(''), /could not be reached/)
+  assert.doesNotMatch(server.logLines.join(''), /hunter2/)
+})
+
 for (const [status, body, failure] of [
   [401, '', 'denied'],
   [404, '', 'notFound'],
@@ -146,6 +161,19 @@ test('reports that ffmpeg is not installed', async (t) => {
   const { PATH } = process.env
   t.after(() => Object.assign(process.env, { PATH }))
   process.env.PATH = import.meta.dirname
+
+  const { reason } = await receiveUntilFailure({ streamUrl: 'http://127.0.0.1:1/' })
+
+  assert.equal(reason, SOURCE_FAILURES.ffmpegUnavailable)
+})
+
+test('reports that ffmpeg cannot be spawned when no file descriptor is free', async (t) => {
+  // After EMFILE, the child process has neither a pid nor a stdout.
+  mockBuiltinFunction(t, childProcess, 'spawn').mockImplementation(() => {
+    const ffmpeg = new EventEmitter()
+    process.nextTick(() => ffmpeg.emit('error', createSystemError('EMFILE')))
+    return ffmpeg
+  })
 
   const { reason } = await receiveUntilFailure({ streamUrl: 'http://127.0.0.1:1/' })
 
