@@ -8,6 +8,8 @@ const ES_MODULE_PACKAGES = [
 ]
 
 const sharedConfig = {
+  // A fake clock starts before the airings of test/helpers/api-factories.js, on any real date.
+  fakeTimers: { now: Date.parse('2027-01-08T12:00:00Z') },
   modulePathIgnorePatterns: ['<rootDir>/(android|build|server)/'],
   transformIgnorePatterns: [`node_modules/(?!(${ES_MODULE_PACKAGES.join('|')}))`]
 }

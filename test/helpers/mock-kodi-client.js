@@ -5,19 +5,6 @@ const COMMAND_NAMES = [
   'seekTo', 'sendText', 'setAudioTrack', 'setMuted', 'setPaused', 'setSubtitleTrack', 'stopPlayback'
 ]
 
-export function buildMediaCenter (overrides) {
-  return {
-    id: 'living-room',
-    name: 'Living room',
-    host: '127.0.0.1',
-    port: 8080,
-    username: '',
-    apiVersion: '20.1',
-    isDefault: true,
-    ...overrides
-  }
-}
-
 /** Returns the status of a Kodi that plays a video. */
 export function buildKodiStatus ({ player, ...overrides } = {}) {
   return {

@@ -3,28 +3,13 @@ import { act, render, userEvent } from '@testing-library/react-native'
 import { AppFrame } from '#app/components/layout/app-frame.jsx'
 import { AppRouter } from '#app/components/layout/app-router.jsx'
 import { createRouter } from '#app/routes.jsx'
-import { DEFAULT_SETTINGS, writeSettings } from '#app/storage/settings.js'
 import { createStore } from '#app/store/create-store.js'
 import { createStandInAdapters } from '#dev/stand-ins/stand-in-adapters.js'
 import { mockRecordingClient } from './mock-recording-client.js'
+import { seedSettings } from './settings.js'
 
 beforeEach(() => jest.useFakeTimers())
 afterEach(() => jest.clearAllTimers())
-
-export function buildServerConfig (overrides) {
-  return {
-    id: 'home',
-    name: 'Home server',
-    kind: 'aircheck',
-    host: '127.0.0.1',
-    port: 49943,
-    username: '',
-    prefersStreaming: false,
-    isActive: true,
-    lastOkAt: null,
-    ...overrides
-  }
-}
 
 /**
  * Renders the whole app with fake timers, stand-ins and a mock of the recording client.
@@ -37,12 +22,7 @@ export async function renderApp ({
   path, client: clientOverrides, settings, deviceAdapters = createStandInAdapters()
 } = {}) {
   const client = mockRecordingClient(clientOverrides)
-  await writeSettings(deviceAdapters.keyValueStorage, {
-    ...DEFAULT_SETTINGS,
-    servers: [buildServerConfig()],
-    ...settings,
-    preferences: { ...DEFAULT_SETTINGS.preferences, ...settings?.preferences }
-  })
+  await seedSettings(deviceAdapters, settings)
   const store = await createStore(deviceAdapters)
   const router = createRouter(path)
 

@@ -26,9 +26,9 @@ test('the fake Kodi answers like the real one while idle', async () => {
     { method: 'Input.ExecuteAction', params: { action: 'unknown' } }
   ]
 
-  const fakeAnswers = await listAnswers(fake.connection, calls)
+  const fakeResponses = await listResponses(fake.connection, calls)
 
-  expect(fakeAnswers).toEqual(await listAnswers(KODI_CONNECTION, calls))
+  expect(fakeResponses).toEqual(await listResponses(KODI_CONNECTION, calls))
 })
 
 test('the fake Kodi answers like the real one while playing', async () => {
@@ -46,12 +46,12 @@ test('the fake Kodi answers like the real one while playing', async () => {
     { method: 'Player.PlayPause', params: { playerid: 1, play: false } }
   ]
 
-  const fakeAnswers = await listAnswers(fake.connection, calls)
+  const fakeResponses = await listResponses(fake.connection, calls)
 
-  expect(fakeAnswers).toEqual(await listAnswers(KODI_CONNECTION, calls))
+  expect(fakeResponses).toEqual(await listResponses(KODI_CONNECTION, calls))
 })
 
-async function listAnswers (connection, calls) {
+async function listResponses (connection, calls) {
   const responses = await callBatch(connection, calls)
   return responses.map(({ result, error }, index) =>
     ({ method: calls[index].method, result, errorCode: error?.code })

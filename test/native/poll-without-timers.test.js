@@ -5,9 +5,9 @@ import './helpers/install-xml-http-request.js'
 import { DeviceEventEmitter, NativeModules } from 'react-native'
 
 import { pollAlerts } from '#app/alerts/poll-alerts.js'
-import { DEFAULT_SETTINGS, writeSettings } from '#app/storage/settings.js'
 import { createStandInAdapters } from '#dev/stand-ins/stand-in-adapters.js'
 import { buildActiveRecording } from '#test/helpers/api-factories.js'
+import { seedSettings } from '#test/helpers/settings.js'
 
 const { sendRequest } = NativeModules.Networking
 
@@ -16,11 +16,7 @@ jest.useFakeTimers()
 
 async function createAdaptersWithServer () {
   const deviceAdapters = createStandInAdapters()
-  await writeSettings(deviceAdapters.keyValueStorage, {
-    ...DEFAULT_SETTINGS,
-    servers: [{ id: 'server-1', kind: 'aircheck', host: '127.0.0.1', port: 1, isActive: true }],
-    preferences: { ...DEFAULT_SETTINGS.preferences, alertStart: true }
-  })
+  await seedSettings(deviceAdapters, { preferences: { alertStart: true } })
   return deviceAdapters
 }
 

@@ -4,7 +4,9 @@ import { minutesToMilliseconds } from 'date-fns'
 import { paths } from '#app/navigation/paths.js'
 import { createStandInAdapters } from '#dev/stand-ins/stand-in-adapters.js'
 import { setAppState } from '#test/helpers/app-state.js'
-import { advanceTime, buildServerConfig, renderApp } from '#test/helpers/render-app.jsx'
+import { advanceTime, renderApp } from '#test/helpers/render-app.jsx'
+import { pressButton } from '#test/helpers/screen.js'
+import { buildServerConfig } from '#test/helpers/settings.js'
 
 const ENABLED_PREFERENCES = { alertStart: true, hasRequestedNotifications: true, pollMinutes: 5 }
 
@@ -40,7 +42,7 @@ test('a refused permission shows a link to the system settings', async () => {
   const { user, notifications } = await renderSettings({ isPermissionGranted: false })
   await user.press(getStartSwitch())
 
-  await user.press(screen.getByRole('button', { name: 'Turn on' }))
+  await pressButton('Turn on')
 
   expect(screen.getByText('Notifications are off')).toBeOnTheScreen()
   expect(notifications.settingsOpenCount).toBe(1)
@@ -81,7 +83,7 @@ test('polling stops when the last alert is turned off', async () => {
 
 test('polls at the chosen interval', async () => {
   const { user, getPollCount } = await renderSettings({ preferences: ENABLED_PREFERENCES })
-  await user.press(screen.getByRole('button', { name: 'Check every: 5 min' }))
+  await pressButton('Check every: 5 min')
   await user.press(screen.getByRole('menuitem', { name: '2 min' }))
   const initialPollCount = getPollCount()
 

@@ -1,11 +1,10 @@
-import { render, screen, userEvent } from '@testing-library/react-native'
+import { render, screen } from '@testing-library/react-native'
 
 import { App } from '#app/app.jsx'
 import { paths } from '#app/navigation/paths.js'
 import { createStandInAdapters } from '#dev/stand-ins/stand-in-adapters.js'
 import { renderApp } from '#test/helpers/render-app.jsx'
-
-const findButton = (name) => screen.findByRole('button', { name })
+import { pressButton } from '#test/helpers/screen.js'
 
 describe('unreadable settings', () => {
   test('the app starts when a second read succeeds', async () => {
@@ -13,7 +12,7 @@ describe('unreadable settings', () => {
     jest.spyOn(deviceAdapters.keyValueStorage, 'getItem').mockRejectedValueOnce(new Error('Locked'))
     render(<App deviceAdapters={deviceAdapters} />)
 
-    await userEvent.press(await findButton('Try again'))
+    await pressButton('Try again')
 
     expect(await screen.findByText('You need')).toBeOnTheScreen()
   })
@@ -23,7 +22,7 @@ describe('unreadable settings', () => {
     await deviceAdapters.keyValueStorage.setItem('settings', '{"truncated')
     render(<App deviceAdapters={deviceAdapters} />)
 
-    await userEvent.press(await findButton('Reset settings'))
+    await pressButton('Reset settings')
 
     expect(await deviceAdapters.keyValueStorage.getItem('settings')).toBe('{"truncated')
   })
@@ -33,8 +32,8 @@ describe('unreadable settings', () => {
     await deviceAdapters.keyValueStorage.setItem('settings', '{"truncated')
     render(<App deviceAdapters={deviceAdapters} />)
 
-    await userEvent.press(await findButton('Reset settings'))
-    await userEvent.press(await findButton('Reset'))
+    await pressButton('Reset settings')
+    await pressButton('Reset')
 
     expect(await screen.findByText('You need')).toBeOnTheScreen()
   })
@@ -43,12 +42,12 @@ describe('unreadable settings', () => {
 test('the app recovers from a page that throws while rendering', async () => {
   const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {})
   const statusWithoutTuners = {}
-  const { user } = await renderApp({
+  await renderApp({
     path: paths.serverStatus,
     client: { getStatus: () => statusWithoutTuners }
   })
 
-  await user.press(await findButton('Start again'))
+  await pressButton('Start again')
 
   expect(screen.getByRole('tab', { name: 'Recordings' })).toBeSelected()
   consoleError.mockRestore()

@@ -2,11 +2,12 @@ import { render, screen, userEvent } from '@testing-library/react-native'
 
 import { App } from '#app/app.jsx'
 import { paths } from '#app/navigation/paths.js'
-import { DEFAULT_SETTINGS, writeSettings } from '#app/storage/settings.js'
 import { createStandInAdapters } from '#dev/stand-ins/stand-in-adapters.js'
 import { buildChannel, buildLiveStream } from '#test/helpers/api-factories.js'
 import { mockRecordingClient } from '#test/helpers/mock-recording-client.js'
-import { buildServerConfig } from '#test/helpers/render-app.jsx'
+import { seedSettings } from '#test/helpers/settings.js'
+
+jest.useFakeTimers()
 
 test('the tuned channel is still shown after Android has recreated the activity', async () => {
   mockRecordingClient({
@@ -14,8 +15,7 @@ test('the tuned channel is still shown after Android has recreated the activity'
     tuneChannel: () => buildLiveStream({ httpUrl: 'http://127.0.0.1/live.ts' })
   })
   const deviceAdapters = createStandInAdapters()
-  const settings = { ...DEFAULT_SETTINGS, servers: [buildServerConfig()] }
-  await writeSettings(deviceAdapters.keyValueStorage, settings)
+  await seedSettings(deviceAdapters)
   const app = <App deviceAdapters={deviceAdapters} initialPath={paths.liveTv} />
   const { unmount } = render(app)
   await userEvent.press(await screen.findByText(/Terra/))

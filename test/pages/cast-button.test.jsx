@@ -2,10 +2,10 @@ import { act, screen } from '@testing-library/react-native'
 
 import { paths } from '#app/navigation/paths.js'
 import { buildRecording } from '#test/helpers/api-factories.js'
-import {
-  buildKodiStatus, buildMediaCenter, mockKodiClient
-} from '#test/helpers/mock-kodi-client.js'
+import { buildKodiStatus, mockKodiClient } from '#test/helpers/mock-kodi-client.js'
 import { renderApp } from '#test/helpers/render-app.jsx'
+import { pressButton } from '#test/helpers/screen.js'
+import { buildMediaCenter } from '#test/helpers/settings.js'
 
 /** Starts a cast from Recording Detail. It stays pending until the test settles `cast`. */
 async function startCast () {
@@ -20,14 +20,14 @@ async function startCast () {
     client: { getRecording: () => recording },
     settings: { mediaCenters: [buildMediaCenter()] }
   })
-  await app.user.press(await screen.findByRole('button', { name: 'Play on media center' }))
+  await pressButton('Play on media center')
   return { ...app, kodi, cast }
 }
 
 test('a second press during a cast sends nothing', async () => {
-  const { user, kodi } = await startCast()
+  const { kodi } = await startCast()
 
-  await user.press(screen.getByRole('button', { name: 'Starting on Living room' }))
+  await pressButton('Starting on Living room')
 
   expect(kodi.castMedia).toHaveBeenCalledTimes(1)
 })

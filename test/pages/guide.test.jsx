@@ -1,13 +1,12 @@
-import { act, fireEvent, screen } from '@testing-library/react-native'
-import { RefreshControl } from 'react-native'
+import { fireEvent, screen } from '@testing-library/react-native'
 
 import * as timeline from '#app/guide/timeline.js'
 import { paths } from '#app/navigation/paths.js'
 import { buildChannel, buildProgram, buildUpcomingRecording } from '#test/helpers/api-factories.js'
 import { advanceTime, renderApp } from '#test/helpers/render-app.jsx'
+import { findButton, pullToRefresh } from '#test/helpers/screen.js'
 
 const toTimestamp = (localTime) => new Date(`2027-01-08T${localTime}`).toISOString()
-const pullToRefresh = () => act(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh())
 
 const NEWS = buildProgram({
   id: 'news',
@@ -104,7 +103,7 @@ test('marks a program that has no free tuner', async () => {
 
   await renderGuide({ client: { listUpcomingRecordings: () => [conflict] } })
 
-  expect(await screen.findByRole('button', { name: /^Film.*Conflict$/ })).toBeOnTheScreen()
+  expect(await findButton(/^Film.*Conflict$/)).toBeOnTheScreen()
 })
 
 test('labels a channel without guide data', async () => {

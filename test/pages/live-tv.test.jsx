@@ -1,15 +1,14 @@
 import { act, screen } from '@testing-library/react-native'
 import { addMinutes } from 'date-fns'
-import { RefreshControl } from 'react-native'
 
 import { paths } from '#app/navigation/paths.js'
 import { activateServer } from '#app/store/servers.js'
 import { buildChannel, buildLiveStream, buildProgram } from '#test/helpers/api-factories.js'
 import { setAppState } from '#test/helpers/app-state.js'
-import {
-  buildKodiStatus, buildMediaCenter, mockKodiClient
-} from '#test/helpers/mock-kodi-client.js'
-import { advanceTime, buildServerConfig, renderApp } from '#test/helpers/render-app.jsx'
+import { buildKodiStatus, mockKodiClient } from '#test/helpers/mock-kodi-client.js'
+import { advanceTime, renderApp } from '#test/helpers/render-app.jsx'
+import { pressButton, pullToRefresh } from '#test/helpers/screen.js'
+import { buildMediaCenter, buildServerConfig } from '#test/helpers/settings.js'
 
 const LIVE_STREAM = buildLiveStream({ httpUrl: 'http://127.0.0.1/live.ts' })
 const TUNING_LOCATION = { pathname: paths.liveTv, state: { channelId: 'channel-1' } }
@@ -43,7 +42,7 @@ test('pull to refresh shows the new programs', async () => {
   await screen.findByText('No guide data')
   client.listCurrentPrograms.mockResolvedValue(buildCurrentPrograms('News', 'Film'))
 
-  await act(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh())
+  await pullToRefresh()
 
   expect(await screen.findByText('News')).toBeOnTheScreen()
 })
@@ -63,12 +62,12 @@ test('refetches the programs when one ends, and not before', async () => {
 
 test('Cancel releases a channel that is still tuning', async () => {
   const getTuningStream = () => ({ ...LIVE_STREAM, state: 'tuning' })
-  const { client, user } = await renderLiveTv({
+  const { client } = await renderLiveTv({
     path: TUNING_LOCATION,
     client: { tuneChannel: getTuningStream, getLiveStream: getTuningStream }
   })
 
-  await user.press(await screen.findByRole('button', { name: 'Cancel' }))
+  await pressButton('Cancel')
 
   expect(client.releaseLiveStream).toHaveBeenCalledWith({ liveStreamId: LIVE_STREAM.id })
 })
@@ -108,10 +107,10 @@ test.each([
 })
 
 test('says why a stream ended behind another tab', async () => {
-  const { client, user, pressBack } = await renderLiveTv({ path: TUNING_LOCATION })
-  await user.press(await screen.findByRole('button', { name: 'Watch on phone' }))
+  const { client, pressBack } = await renderLiveTv({ path: TUNING_LOCATION })
+  await pressButton('Watch on phone')
   await pressBack()
-  await user.press(screen.getByRole('button', { name: 'Keep playing' }))
+  await pressButton('Keep playing')
 
   client.getLiveStream.mockResolvedValue({ ...LIVE_STREAM, state: 'ended', endReason: 'preempted' })
   await advanceTime(10_000)
@@ -126,8 +125,8 @@ describe('a cast with the app in the background', () => {
     const kodi = mockKodiClient(PLAYING_STATUS)
     kodi.castMedia.mockResolvedValue(PLAYING_STATUS)
     const settings = { servers: [buildServerConfig({ kind })], mediaCenters: [buildMediaCenter()] }
-    const { client, user } = await renderLiveTv({ path: TUNING_LOCATION, settings })
-    await user.press(await screen.findByRole('button', { name: 'Send to media center' }))
+    const { client } = await renderLiveTv({ path: TUNING_LOCATION, settings })
+    await pressButton('Send to media center')
     await setAppState('background')
     kodi.getStatus.mockClear()
     return { client, kodi }

@@ -1,47 +1,42 @@
 import { screen } from '@testing-library/react-native'
 
-import { ApiError } from '#app/api/api-error.js'
 import { paths } from '#app/navigation/paths.js'
 import { selectMediaCenters } from '#app/store/media-centers.js'
-import { buildMediaCenter, mockKodiClient } from '#test/helpers/mock-kodi-client.js'
-import { advanceTime, renderApp } from '#test/helpers/render-app.jsx'
+import { mockKodiClient } from '#test/helpers/mock-kodi-client.js'
+import { renderApp } from '#test/helpers/render-app.jsx'
+import { UNREACHABLE_ERROR } from '#test/helpers/responses.js'
+import { pressButton } from '#test/helpers/screen.js'
+import { buildMediaCenter } from '#test/helpers/settings.js'
 
 const BEDROOM = buildMediaCenter({ id: 'bedroom', name: 'Bedroom', isDefault: false })
-const UNREACHABLE_ERROR = new ApiError({ code: 'unreachable', message: 'Not reachable' })
 
 async function renderEditor (path, mediaCenters = []) {
   const kodi = mockKodiClient()
   const { user, store } = await renderApp({ path, settings: { mediaCenters } })
-
-  async function pressButton (name) {
-    await user.press(screen.getByRole('button', { name }))
-    await advanceTime(0)
-  }
-
-  return { kodi, user, pressButton, listSaved: () => selectMediaCenters(store.getState()) }
+  return { kodi, user, listMediaCenters: () => selectMediaCenters(store.getState()) }
 }
 
 test('saves a media center that is switched off, on port 8080', async () => {
-  const { kodi, user, pressButton, listSaved } = await renderEditor(paths.newMediaCenter)
+  const { kodi, user, listMediaCenters } = await renderEditor(paths.newMediaCenter)
   kodi.getStatus.mockRejectedValue(UNREACHABLE_ERROR)
 
   await user.paste(screen.getByLabelText('Host'), 'tv.home')
   await pressButton('Save')
 
-  expect(listSaved()).toMatchObject([{ name: 'tv.home', host: 'tv.home', port: 8080 }])
+  expect(listMediaCenters()).toMatchObject([{ name: 'tv.home', host: 'tv.home', port: 8080 }])
 })
 
 test('saves nothing without a host', async () => {
-  const { pressButton, listSaved } = await renderEditor(paths.newMediaCenter)
+  const { listMediaCenters } = await renderEditor(paths.newMediaCenter)
 
   await pressButton('Save')
 
   expect(screen.getByText('Enter a host name or IP address')).toBeOnTheScreen()
-  expect(listSaved()).toEqual([])
+  expect(listMediaCenters()).toEqual([])
 })
 
 test('shows why a test failed', async () => {
-  const { kodi, user, pressButton } = await renderEditor(paths.newMediaCenter)
+  const { kodi, user } = await renderEditor(paths.newMediaCenter)
   kodi.getStatus.mockRejectedValue(UNREACHABLE_ERROR)
 
   await user.paste(screen.getByLabelText('Host'), 'tv.home')
@@ -51,22 +46,22 @@ test('shows why a test failed', async () => {
 })
 
 test('makes another media center the default', async () => {
-  const { user, pressButton, listSaved } =
+  const { user, listMediaCenters } =
     await renderEditor(paths.mediaCenter(BEDROOM.id), [buildMediaCenter(), BEDROOM])
 
   await user.press(screen.getByRole('switch', { name: 'Make default' }))
   await pressButton('Save')
 
-  expect(listSaved()).toMatchObject([{ isDefault: false }, { id: BEDROOM.id, isDefault: true }])
+  expect(listMediaCenters())
+    .toMatchObject([{ isDefault: false }, { id: BEDROOM.id, isDefault: true }])
 })
 
 test('deletes a media center after a confirmation', async () => {
   const mediaCenter = buildMediaCenter()
-  const { pressButton, listSaved } =
-    await renderEditor(paths.mediaCenter(mediaCenter.id), [mediaCenter])
+  const { listMediaCenters } = await renderEditor(paths.mediaCenter(mediaCenter.id), [mediaCenter])
 
   await pressButton('Delete media center')
   await pressButton('Delete')
 
-  expect(listSaved()).toEqual([])
+  expect(listMediaCenters()).toEqual([])
 })

@@ -2,9 +2,9 @@ import { act, isHiddenFromAccessibility, screen } from '@testing-library/react-n
 
 import { paths } from '#app/navigation/paths.js'
 import { activateServer } from '#app/store/servers.js'
-import { buildServerConfig, renderApp } from '#test/helpers/render-app.jsx'
-
-const getSettingsButton = () => screen.getByRole('button', { name: 'Settings' })
+import { renderApp } from '#test/helpers/render-app.jsx'
+import { getButton } from '#test/helpers/screen.js'
+import { buildServerConfig } from '#test/helpers/settings.js'
 
 describe('hardware back', () => {
   test('closes the top page', async () => {
@@ -58,7 +58,7 @@ describe('tabs', () => {
 
   test('a tab stays mounted behind another tab', async () => {
     const { navigate } = await renderApp()
-    const mountedButton = getSettingsButton()
+    const mountedButton = getButton('Settings')
 
     await navigate(paths.remote)
     await navigate(paths.recordings)
@@ -77,7 +77,7 @@ describe('tabs', () => {
 
   test('a covered tab ignores touches', async () => {
     const { user, navigate, getPathname } = await renderApp()
-    const coveredButton = getSettingsButton()
+    const coveredButton = getButton('Settings')
     await navigate(paths.remote)
 
     await user.press(coveredButton)
@@ -88,7 +88,7 @@ describe('tabs', () => {
   test('tabs remount when another server becomes active', async () => {
     const servers = [buildServerConfig(), buildServerConfig({ id: 'attic', isActive: false })]
     const { store } = await renderApp({ settings: { servers } })
-    const mountedButton = getSettingsButton()
+    const mountedButton = getButton('Settings')
 
     await act(() => store.dispatch(activateServer('attic')))
 

@@ -15,7 +15,7 @@ test('usage statistics are off by default', async () => {
   await renderApp({ path: paths.settings })
 
   expect(getSwitch()).not.toBeChecked()
-  expect(screen.queryByText('Plays')).toBeNull()
+  expect(screen.queryByText('Played on phone')).toBeNull()
 })
 
 test('shows the current counts after an opt-in', async () => {
@@ -23,7 +23,7 @@ test('shows the current counts after an opt-in', async () => {
 
   await act(() => store.dispatch(countUsage('casts')))
 
-  expect(screen.getByLabelText('Casts: 4')).toBeOnTheScreen()
+  expect(screen.getByLabelText('Played on the TV: 4')).toBeOnTheScreen()
 })
 
 test('an opt-out deletes the counts', async () => {
@@ -32,5 +32,5 @@ test('an opt-out deletes the counts', async () => {
   await user.press(getSwitch())
   await user.press(getSwitch())
 
-  expect(screen.getByLabelText('Plays: 0')).toBeOnTheScreen()
+  expect(screen.getByLabelText('Played on phone: 0')).toBeOnTheScreen()
 })

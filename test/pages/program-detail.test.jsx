@@ -1,15 +1,12 @@
 import { screen } from '@testing-library/react-native'
 
-import { ApiError } from '#app/api/api-error.js'
 import { paths } from '#app/navigation/paths.js'
 import { buildProgram, buildUpcomingRecording } from '#test/helpers/api-factories.js'
 import { renderApp } from '#test/helpers/render-app.jsx'
+import { neverRespond, rejectWith } from '#test/helpers/responses.js'
+import { findButton, pressButton } from '#test/helpers/screen.js'
 
 const program = buildProgram({ title: 'Deep Forest', start: '2027-01-08T20:00:00Z' })
-
-const neverRespond = () => new Promise(() => {})
-const rejectWith = (code, message = code) => () => Promise.reject(new ApiError({ code, message }))
-const findButton = (name) => screen.findByRole('button', { name })
 
 function renderDetail ({ client, state = { program } }) {
   jest.setSystemTime(new Date('2027-01-08T12:00:00Z'))
@@ -44,32 +41,32 @@ test('can still cancel a planned program that has left the guide', async () => {
 })
 
 test('sends one request while a schedule is being created', async () => {
-  const { user, client } = await renderDetail({ client: { createSchedule: neverRespond } })
+  const { client } = await renderDetail({ client: { createSchedule: neverRespond } })
 
-  await user.press(await findButton('Record once'))
-  await user.press(await findButton('Record series'))
+  await pressButton('Record once')
+  await pressButton('Record series')
 
   expect(client.createSchedule).toHaveBeenCalledTimes(1)
 })
 
 test('shows why the server refused a schedule', async () => {
   const createSchedule = rejectWith('validation_failed', 'This program has already ended')
-  const { user } = await renderDetail({ client: { createSchedule } })
+  await renderDetail({ client: { createSchedule } })
 
-  await user.press(await findButton('Record once'))
+  await pressButton('Record once')
 
   expect(await screen.findByText('This program has already ended')).toBeOnTheScreen()
 })
 
 test('asks before it cancels an episode that is recording', async () => {
   const airing = buildUpcomingRecording({ programId: program.id, status: 'recording' })
-  const { user, client } = await renderDetail({
+  const { client } = await renderDetail({
     client: { listUpcomingRecordings: () => [airing], cancelProgram: () => null }
   })
 
-  await user.press(await findButton('Cancel this episode'))
+  await pressButton('Cancel this episode')
   expect(client.cancelProgram).not.toHaveBeenCalled()
 
-  await user.press(await findButton('Stop'))
+  await pressButton('Stop')
   expect(client.cancelProgram).toHaveBeenCalledWith({ programId: program.id })
 })

@@ -1,16 +1,17 @@
-import { act, screen } from '@testing-library/react-native'
-import { RefreshControl } from 'react-native'
+import { screen } from '@testing-library/react-native'
 
 import { paths } from '#app/navigation/paths.js'
 import * as labels from '#app/recordings/labels.js'
 import { buildActiveRecording, buildRecording } from '#test/helpers/api-factories.js'
 import { advanceTime, renderApp } from '#test/helpers/render-app.jsx'
+import { respondAfter } from '#test/helpers/responses.js'
+import { pressButton, pullToRefresh } from '#test/helpers/screen.js'
 
 test('pull to refresh shows a new recording', async () => {
   const { client } = await renderApp({ client: { listRecordings: () => [buildRecording()] } })
   client.listRecordings.mockResolvedValue([buildRecording({ title: 'Night Tram' })])
 
-  await act(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh())
+  await pullToRefresh()
 
   expect(await screen.findByText('Night Tram')).toBeOnTheScreen()
 })
@@ -54,7 +55,7 @@ test('refetches a stale list on return from another tab', async () => {
 
 test('Back closes the filter instead of leaving the app', async () => {
   const app = await renderApp({ client: { listRecordings: () => [buildRecording()] } })
-  await app.user.press(await screen.findByRole('button', { name: 'Filter recordings' }))
+  await pressButton('Filter recordings')
 
   await app.pressBack()
 
@@ -74,12 +75,12 @@ test('a deletion that completes after its dialog was dismissed closes the page',
     path: paths.recording('1'),
     client: {
       getRecording: () => buildRecording({ id: '1' }),
-      deleteRecording: () => new Promise((resolve) => setTimeout(resolve, 5000))
+      deleteRecording: respondAfter(5000)
     }
   })
-  await app.user.press(await screen.findByRole('button', { name: 'Delete' }))
+  await pressButton('Delete')
   await app.user.press(screen.getAllByRole('button', { name: 'Delete' }).at(-1))
-  await app.user.press(screen.getByRole('button', { name: 'Cancel' }))
+  await pressButton('Cancel')
 
   await advanceTime(5000)
 

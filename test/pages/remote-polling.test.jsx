@@ -6,12 +6,11 @@ import { paths } from '#app/navigation/paths.js'
 import { saveMediaCenter } from '#app/store/media-centers.js'
 import { buildRecording } from '#test/helpers/api-factories.js'
 import { setAppState } from '#test/helpers/app-state.js'
-import {
-  buildKodiStatus, buildMediaCenter, mockKodiClient
-} from '#test/helpers/mock-kodi-client.js'
+import { buildKodiStatus, mockKodiClient } from '#test/helpers/mock-kodi-client.js'
 import { advanceTime, renderApp } from '#test/helpers/render-app.jsx'
+import { UNREACHABLE_ERROR } from '#test/helpers/responses.js'
+import { buildMediaCenter } from '#test/helpers/settings.js'
 
-const UNREACHABLE_ERROR = new ApiError({ code: 'unreachable', message: 'Not reachable' })
 const LOGIN_ERROR = new ApiError({ code: 'unauthorized', message: 'Wrong username or password' })
 const settings = { mediaCenters: [buildMediaCenter()] }
 

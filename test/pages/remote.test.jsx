@@ -2,10 +2,10 @@ import { fireEvent, screen } from '@testing-library/react-native'
 
 import { WINDOW_IDS } from '#app/api/kodi/window-ids.js'
 import { paths } from '#app/navigation/paths.js'
-import {
-  buildKodiStatus, buildMediaCenter, mockKodiClient
-} from '#test/helpers/mock-kodi-client.js'
+import { buildKodiStatus, mockKodiClient } from '#test/helpers/mock-kodi-client.js'
 import { advanceTime, renderApp } from '#test/helpers/render-app.jsx'
+import { getButton, pressButton } from '#test/helpers/screen.js'
+import { buildMediaCenter } from '#test/helpers/settings.js'
 
 const TRACKS = {
   audioTracks: [{ index: 0, language: 'eng', name: '' }, { index: 1, language: 'deu', name: '' }],
@@ -14,8 +14,6 @@ const TRACKS = {
   subtitleIndex: null
 }
 
-const getButton = (name) => screen.getByRole('button', { name })
-
 async function renderRemote (statusOverrides) {
   const kodi = mockKodiClient(buildKodiStatus(statusOverrides))
   const settings = { mediaCenters: [buildMediaCenter()] }
@@ -23,9 +21,9 @@ async function renderRemote (statusOverrides) {
 }
 
 async function sendText (user, text) {
-  await user.press(getButton('Type on the TV'))
+  await pressButton('Type on the TV')
   await user.paste(screen.getByLabelText('Text to send'), text)
-  await user.press(getButton('Send'))
+  await pressButton('Send')
 }
 
 test.each([
@@ -47,9 +45,9 @@ test.each([
   ['Mute', 'setMuted', [true]],
   ['Return to the video', 'enterFullscreen', []]
 ])('%s calls %s with %j', async (label, commandName, expectedArguments) => {
-  const { kodi, user } = await renderRemote()
+  const { kodi } = await renderRemote()
 
-  await user.press(getButton(label))
+  await pressButton(label)
 
   expect(kodi[commandName].mock.calls).toEqual([expectedArguments])
 })
@@ -92,7 +90,7 @@ test.each([
   const { kodi, user } = await renderRemote()
   kodi.listTracks.mockResolvedValue(TRACKS)
 
-  await user.press(getButton('Subtitles and audio'))
+  await pressButton('Subtitles and audio')
   await user.press(await screen.findByRole('radio', { name }))
 
   expect(kodi[commandName]).toHaveBeenCalledWith({ playerId: 1, index })
@@ -113,7 +111,7 @@ test.each([
   const { user } = await renderRemote({ windowId: WINDOW_IDS[windowName] })
   await sendText(user, 'News')
 
-  await user.press(getButton('Type on the TV'))
+  await pressButton('Type on the TV')
 
   expect(screen.getByLabelText('Text to send')).toHaveDisplayValue(expectedText)
 })
@@ -129,19 +127,19 @@ test('keeps typed text that could not be sent', async () => {
 })
 
 test('shows the error of a refused command', async () => {
-  const { kodi, user } = await renderRemote()
+  const { kodi } = await renderRemote()
   kodi.setPaused.mockRejectedValue(new Error('The media center refused the command'))
 
-  await user.press(getButton('Pause'))
+  await pressButton('Pause')
 
   expect(await screen.findByText('The media center refused the command')).toBeOnTheScreen()
 })
 
 test('the now-playing bar of another tab opens the remote', async () => {
-  const { user, navigate, getPathname } = await renderRemote()
+  const { navigate, getPathname } = await renderRemote()
   await navigate(paths.recordings)
 
-  await user.press(getButton('Now playing: a.ts'))
+  await pressButton('Now playing: a.ts')
 
   expect(getPathname()).toBe(paths.remote)
 })

@@ -5,9 +5,10 @@ import { ApiError } from '#app/api/api-error.js'
 import { refetchServerData } from '#app/store/server-api.js'
 import { buildRecording } from '#test/helpers/api-factories.js'
 import { advanceTime, renderApp } from '#test/helpers/render-app.jsx'
+import { neverRespond, UNREACHABLE_ERROR } from '#test/helpers/responses.js'
+import { pressButton } from '#test/helpers/screen.js'
 
 const DATABASE_ERROR = new ApiError({ code: 'database_unavailable', message: 'No database' })
-const NETWORK_ERROR = new ApiError({ code: 'unreachable', message: 'Server not reachable' })
 const THUMBNAIL_URL = 'http://127.0.0.1/night-tram.jpg'
 
 // React Native's Jest mock has a font scale of 2, at which the list has no thumbnails.
@@ -27,6 +28,15 @@ async function failOneRefresh ({ client, store }, error) {
   await act(async () => store.dispatch(refetchServerData()))
 }
 
+test('a launch shows the saved list before any response', async () => {
+  const { deviceAdapters } = await renderLoadedList()
+  screen.unmount()
+
+  await renderApp({ deviceAdapters, client: { listRecordings: neverRespond } })
+
+  expect(await screen.findByText('Night Tram')).toBeOnTheScreen()
+})
+
 test('a server error during a refresh is reported above the previous list', async () => {
   const app = await renderLoadedList()
 
@@ -40,7 +50,7 @@ test('a successful retry removes the report of a server error', async () => {
   const app = await renderLoadedList()
   await failOneRefresh(app, DATABASE_ERROR)
 
-  await app.user.press(await screen.findByRole('button', { name: 'Retry' }))
+  await pressButton('Retry')
   await advanceTime(1000)
 
   expect(screen.queryByText('Could not refresh')).toBeNull()
@@ -48,8 +58,8 @@ test('a successful retry removes the report of a server error', async () => {
 
 test('a thumbnail that failed while offline loads again after the reconnect', async () => {
   const app = await renderLoadedList()
-  app.client.pingServer.mockRejectedValueOnce(NETWORK_ERROR)
-  await failOneRefresh(app, NETWORK_ERROR)
+  app.client.pingServer.mockRejectedValueOnce(UNREACHABLE_ERROR)
+  await failOneRefresh(app, UNREACHABLE_ERROR)
   await screen.findByText('Showing saved data')
   fireEvent(screen.UNSAFE_getByType(Image), 'error')
 
@@ -60,9 +70,9 @@ test('a thumbnail that failed while offline loads again after the reconnect', as
 
 test('an error without saved data stays on screen during the retry', async () => {
   const app = await renderApp({ client: { listRecordings: () => Promise.reject(DATABASE_ERROR) } })
-  app.client.listRecordings.mockReturnValue(new Promise(() => {}))
+  app.client.listRecordings.mockImplementation(neverRespond)
 
-  await app.user.press(await screen.findByRole('button', { name: 'Try again' }))
+  await pressButton('Try again')
 
   expect(await screen.findByRole('button', { name: 'Try again', busy: true })).toBeOnTheScreen()
 })

@@ -2,7 +2,9 @@ import { screen } from '@testing-library/react-native'
 
 import { paths } from '#app/navigation/paths.js'
 import { buildRecording, buildSchedule } from '#test/helpers/api-factories.js'
-import { advanceTime, buildServerConfig, renderApp } from '#test/helpers/render-app.jsx'
+import { advanceTime, renderApp } from '#test/helpers/render-app.jsx'
+import { pressButton } from '#test/helpers/screen.js'
+import { buildServerConfig } from '#test/helpers/settings.js'
 
 async function renderEditorWithoutPreview (schedule, client) {
   const app = await renderApp({
@@ -19,7 +21,7 @@ test('a rename sends only the name, also beside a padding of 123 minutes', async
   const { user, client } = await renderEditorWithoutPreview(schedule)
 
   await user.paste(screen.getByLabelText('Name'), 'Renamed')
-  await user.press(screen.getByRole('button', { name: 'Save' }))
+  await pressButton('Save')
 
   expect(client.updateSchedule).toHaveBeenCalledWith({ schedule, changes: { name: 'Renamed' } })
 })
@@ -55,7 +57,7 @@ test('without a preview, a stricter keep policy asks if the schedule has recordi
   const { user, client } = await renderEditorWithoutPreview(schedule, { listRecordings })
 
   await user.press(screen.getByRole('radio', { name: 'Days' }))
-  await user.press(screen.getByRole('button', { name: 'Save' }))
+  await pressButton('Save')
 
   expect(await screen.findByText(/may delete up to 1 recording /)).toBeOnTheScreen()
   expect(client.updateSchedule).not.toHaveBeenCalled()

@@ -1,10 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native'
-import { RefreshControl } from 'react-native'
 
-import { ApiError } from '#app/api/api-error.js'
 import { paths } from '#app/navigation/paths.js'
 import { buildSchedule, buildUpcomingRecording } from '#test/helpers/api-factories.js'
 import { renderApp } from '#test/helpers/render-app.jsx'
+import { rejectWith } from '#test/helpers/responses.js'
+import { pressButton, pullToRefresh } from '#test/helpers/screen.js'
 
 const schedule = buildSchedule({ name: 'Harbour Street' })
 
@@ -14,12 +14,12 @@ function renderSchedules (client) {
 }
 
 test('the accessibility action deletes a schedule after confirmation', async () => {
-  const { user, client } = await renderSchedules({ deleteSchedule: () => null })
+  const { client } = await renderSchedules({ deleteSchedule: () => null })
   const row = await screen.findByText('Harbour Street')
 
   fireEvent(row, 'accessibilityAction', { nativeEvent: { actionName: 'delete' } })
   expect(client.deleteSchedule).not.toHaveBeenCalled()
-  await user.press(screen.getByRole('button', { name: 'Delete' }))
+  await pressButton('Delete')
 
   expect(client.deleteSchedule).toHaveBeenCalledWith({ scheduleId: schedule.id })
 })
@@ -29,14 +29,14 @@ test('pull to refresh removes a schedule that was deleted elsewhere', async () =
   await screen.findByText('Harbour Street')
   client.listSchedules.mockResolvedValue([])
 
-  fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh')
+  await pullToRefresh()
 
   expect(await screen.findByText('No schedules yet')).toBeOnTheScreen()
 })
 
 test('a toggle that the server refuses says why and returns to its state', async () => {
-  const error = new ApiError({ code: 'internal_error', message: 'The server failed' })
-  const { user } = await renderSchedules({ updateSchedule: () => Promise.reject(error) })
+  const updateSchedule = rejectWith('internal_error', 'The server failed')
+  const { user } = await renderSchedules({ updateSchedule })
 
   await user.press(await screen.findByRole('switch', { name: 'Harbour Street active' }))
 

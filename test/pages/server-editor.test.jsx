@@ -2,14 +2,17 @@ import { screen } from '@testing-library/react-native'
 
 import { paths } from '#app/navigation/paths.js'
 import { createStandInAdapters } from '#dev/stand-ins/stand-in-adapters.js'
-import { advanceTime, buildServerConfig, renderApp } from '#test/helpers/render-app.jsx'
+import { advanceTime, renderApp } from '#test/helpers/render-app.jsx'
+import { respondAfter } from '#test/helpers/responses.js'
+import { pressButton } from '#test/helpers/screen.js'
+import { buildServerConfig } from '#test/helpers/settings.js'
 
 test('keeps the input and reports a failed write to the storage', async () => {
   const { user, deviceAdapters } = await renderApp({ path: paths.server('home') })
   jest.spyOn(deviceAdapters.keyValueStorage, 'setItem').mockRejectedValue(new Error('Disk full'))
 
   await user.paste(screen.getByLabelText('Name'), 'Attic')
-  await user.press(screen.getByRole('button', { name: 'Save' }))
+  await pressButton('Save')
 
   expect(await screen.findByText('Could not save on this phone: Disk full')).toBeOnTheScreen()
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Attic')
@@ -34,15 +37,13 @@ test('offers no streaming option for a kind of server that cannot stream', async
 })
 
 test('a save that completes after the user has left does not close another page', async () => {
-  const pingServer = () => new Promise((resolve) => {
-    setTimeout(resolve, 5000, { name: 'Aircheck', version: '1.0.0' })
-  })
+  const pingServer = respondAfter(5000, { name: 'Aircheck', version: '1.0.0' })
   const app = await renderApp({ path: paths.settings, client: { pingServer } })
   await app.navigate(paths.server('home'))
   await app.user.paste(screen.getByLabelText('Port'), '8000')
-  await app.user.press(screen.getByRole('button', { name: 'Save' }))
+  await pressButton('Save')
   await app.pressBack()
-  await app.user.press(screen.getByRole('button', { name: 'Discard' }))
+  await pressButton('Discard')
 
   await advanceTime(5000)
 

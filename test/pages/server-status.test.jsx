@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native'
 
-import { ApiError } from '#app/api/api-error.js'
 import { paths } from '#app/navigation/paths.js'
 import { advanceTime, renderApp } from '#test/helpers/render-app.jsx'
+import { rejectWith } from '#test/helpers/responses.js'
 
 function renderStatus (status) {
   const getStatus = () => ({ diskUsage: null, tunerCount: 2, tuners: [], guide: null, ...status })
@@ -44,7 +44,7 @@ test('stops polling while another page covers it', async () => {
 
 test('stops polling once the server refuses the login', async () => {
   const { client } = await renderStatus()
-  client.getStatus.mockRejectedValue(new ApiError({ code: 'unauthorized', message: 'Refused' }))
+  client.getStatus.mockImplementation(rejectWith('unauthorized'))
   await advanceTime(4000)
   client.getStatus.mockClear()
 
@@ -54,8 +54,7 @@ test('stops polling once the server refuses the login', async () => {
 })
 
 test('does not claim to show saved data when it has none', async () => {
-  const rejectRequest = () => Promise.reject(new ApiError({ code: 'unreachable', message: 'Down' }))
-  const client = { getStatus: rejectRequest, pingServer: rejectRequest }
+  const client = { getStatus: rejectWith('unreachable'), pingServer: rejectWith('unreachable') }
 
   await renderApp({ path: paths.serverStatus, client })
 

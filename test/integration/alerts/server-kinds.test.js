@@ -5,8 +5,7 @@ import { updateSchedule } from '#app/store/schedules.js'
 import { saveServer } from '#app/store/servers.js'
 import { createStandInAdapters } from '#dev/stand-ins/stand-in-adapters.js'
 import { createTestStore } from '#test/helpers/store.js'
-import { waitUntil } from '#test/helpers/wait-until.js'
-import { describeEachServer } from '#test/integration/contract/servers.js'
+import { describeEachServer, waitForActiveRecording } from '#test/integration/contract/servers.js'
 
 describeEachServer((server) => {
   async function pollBaseline (preferences) {
@@ -32,10 +31,7 @@ describeEachServer((server) => {
   })
 
   test('the end of a recording is reported once', async () => {
-    const { recordingId } = await waitUntil(async () => {
-      const [activeRecording] = await server.client.listActiveRecordings()
-      return activeRecording
-    })
+    const { recordingId } = await waitForActiveRecording(server.client)
     const { deviceAdapters } = await pollBaseline({ alertEnd: true })
     await server.client.stopRecording({ recordingId })
 

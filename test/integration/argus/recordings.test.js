@@ -13,7 +13,7 @@ beforeEach(async () => {
 })
 afterEach(() => argus.stop())
 
-async function findListed () {
+async function findListedRecording () {
   return (await argus.client.listRecordings()).find(({ id }) => id === recordingId)
 }
 
@@ -46,14 +46,14 @@ test('marking a recording unwatched resets it to never watched', async () => {
 test('ignores the partial flag of a recording that spans its program', async () => {
   stored.IsPartialRecording = true
 
-  expect(await findListed()).toMatchObject({ status: 'complete', failureReason: null })
+  expect(await findListedRecording()).toMatchObject({ status: 'complete', failureReason: null })
 })
 
 test('reports a late start as partial', async () => {
   stored.IsPartialRecording = true
   stored.RecordingStartTime = addMinutes(stored.ProgramStartTime, 10)
 
-  expect(await findListed()).toMatchObject({
+  expect(await findListedRecording()).toMatchObject({
     status: 'partial',
     failureReason: 'The recording started after the program began.',
     isTruncated: false
@@ -63,7 +63,7 @@ test('reports a late start as partial', async () => {
 test('reports a missing file as failed, in the list and in the detail', async () => {
   stored.IsFileOnDisk = false
 
-  expect(await findListed()).toMatchObject({ status: 'failed' })
+  expect(await findListedRecording()).toMatchObject({ status: 'failed' })
   expect(await argus.client.getRecording({ recordingId })).toMatchObject({ status: 'failed' })
 })
 
@@ -74,13 +74,13 @@ test.each([
   stored.IsPartialRecording = true
   stored.RecordingStopTime = subSeconds(stored.ProgramStopTime, missingSec)
 
-  expect(await findListed()).toMatchObject(expected)
+  expect(await findListedRecording()).toMatchObject(expected)
 })
 
 test('lists a recording that a crash left without a stop time while it is on air', async () => {
   Object.assign(stored, { RecordingStopTime: null, ProgramStopTime: addMinutes(new Date(), 30) })
 
-  expect(await findListed()).toMatchObject({ status: 'partial', isTruncated: true })
+  expect(await findListedRecording()).toMatchObject({ status: 'partial', isTruncated: true })
 })
 
 test('omits a recording that starts during the requests of the list', async () => {

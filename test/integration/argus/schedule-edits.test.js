@@ -8,7 +8,7 @@ beforeEach(async () => {
 })
 afterEach(() => argus.stop())
 
-const findStored = (name) => argus.state.schedules.find(({ Name }) => Name === name)
+const findSchedule = (name) => argus.state.schedules.find(({ Name }) => Name === name)
 
 /** Resolves with the schedule as the server sent it before the edit, and as the client saved it. */
 async function editSchedule (stored, changes) {
@@ -19,7 +19,7 @@ async function editSchedule (stored, changes) {
 }
 
 test('renaming a schedule with unknown rules sends everything else back unchanged', async () => {
-  const stored = findStored('Weekend racing')
+  const stored = findSchedule('Weekend racing')
   stored.Rules.push({ Type: 'RuleOfNewerServer', Arguments: ['1', 'two'] })
   stored.KeyOfNewerServer = { Nested: [null] }
 
@@ -29,7 +29,7 @@ test('renaming a schedule with unknown rules sends everything else back unchange
 })
 
 test('changing one padding leaves the other at the server default', async () => {
-  const { sent } = await editSchedule(findStored('Deep Time (Any Time)'), { postMin: 10 })
+  const { sent } = await editSchedule(findSchedule('Deep Time (Any Time)'), { postMin: 10 })
 
   expect(sent).toMatchObject({ PreRecordSeconds: null, PostRecordSeconds: 600 })
 })
@@ -37,7 +37,7 @@ test('changing one padding leaves the other at the server default', async () => 
 test('a touched field that has its old value changes nothing', async () => {
   const changes = { preMin: 1, keepPolicy: 'all', days: [], titleRule: 'Deep Time' }
 
-  const { received, sent } = await editSchedule(findStored('Deep Time (Any Time)'), changes)
+  const { received, sent } = await editSchedule(findSchedule('Deep Time (Any Time)'), changes)
 
   expect(sent).toStrictEqual(received)
 })
@@ -49,14 +49,14 @@ test.each([
   { keepValue: 1 },
   { priority: 'low' }
 ])('refuses to overwrite a read-only value with %j', async (changes) => {
-  await expect(editSchedule(findStored('Weekend racing'), changes))
+  await expect(editSchedule(findSchedule('Weekend racing'), changes))
     .rejects.toMatchObject({ code: 'validation_failed' })
 
   expect(argus.listRequests('SaveSchedule')).toEqual([])
 })
 
 test('does not save over a rule that another client has added', async () => {
-  const stored = findStored('Weekend racing')
+  const stored = findSchedule('Weekend racing')
   const schedule = await argus.client.getSchedule({ scheduleId: stored.ScheduleId })
   stored.Rules.push({ Type: 'DescriptionContains', Arguments: ['final'] })
   stored.LastModifiedTime = new Date()
@@ -70,7 +70,7 @@ test('does not save over a rule that another client has added', async () => {
 test('rejects with the text of a refused save', async () => {
   argus.switches.rejectsSaves = true
 
-  await expect(editSchedule(findStored('Weekend racing'), { name: 'Racing' }))
+  await expect(editSchedule(findSchedule('Weekend racing'), { name: 'Racing' }))
     .rejects.toThrow('The schedule database is read-only.')
 })
 
@@ -79,7 +79,7 @@ test('a new schedule that keeps all recordings does not allow deletion for space
 
   await argus.client.createSchedule({ schedule })
 
-  expect(findStored('News')).toMatchObject({ KeepUntilMode: 1, KeepUntilValue: null })
+  expect(findSchedule('News')).toMatchObject({ KeepUntilMode: 1, KeepUntilValue: null })
 })
 
 test('listing schedules does not delete an obsolete one', async () => {
@@ -90,13 +90,13 @@ test('listing schedules does not delete an obsolete one', async () => {
 
   await argus.client.listSchedules()
 
-  expect(findStored('Once')).toBeDefined()
+  expect(findSchedule('Once')).toBeDefined()
 })
 
 test('a second list reads only the schedule whose version has changed', async () => {
   await argus.client.listSchedules()
   const firstReadCount = argus.listRequests('ScheduleById').length
-  Object.assign(findStored('Weekend racing'), { Name: 'Racing', Version: 2 })
+  Object.assign(findSchedule('Weekend racing'), { Name: 'Racing', Version: 2 })
 
   const schedules = await argus.client.listSchedules()
 

@@ -1,8 +1,7 @@
+import { describeEachServer, findUnscheduledProgram } from './servers.js'
 import { randomUUID } from 'node:crypto'
 
 import { addHours } from 'date-fns'
-
-import { describeEachServer, findUnscheduledProgram } from './servers.js'
 
 const listIds = (items) => items.map(({ id }) => id)
 
@@ -54,7 +53,7 @@ describeEachServer((server) => {
     const { description, ...fields } = await server.client.getProgram({ programId: listed.id })
 
     expect(fields).toEqual(listed)
-    expect(description).toBeDefined()
+    expect(description).toEqual(expect.any(String))
   })
 
   test('rejects an unknown programId with not_found', async () => {

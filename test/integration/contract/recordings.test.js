@@ -1,18 +1,16 @@
 import { randomUUID } from 'node:crypto'
 
 import { waitUntil } from '#test/helpers/wait-until.js'
-import { describeEachServer } from './servers.js'
+import { describeEachServer, waitForActiveRecording } from './servers.js'
 
 describeEachServer((server) => {
-  const findActive = () => waitUntil(async () => (await server.client.listActiveRecordings())[0])
-
-  async function findListed (predicate) {
+  async function findRecording (predicate) {
     return (await server.client.listRecordings()).find(predicate)
   }
 
-  const findListedById = (recordingId) => findListed(({ id }) => id === recordingId)
-  const findUnwatched = () =>
-    findListed(({ status, isWatched }) => status === 'complete' && !isWatched)
+  const findRecordingById = (recordingId) => findRecording(({ id }) => id === recordingId)
+  const findUnwatchedRecording = () =>
+    findRecording(({ status, isWatched }) => status === 'complete' && !isWatched)
 
   test('lists recordings newest first', async () => {
     const starts = (await server.client.listRecordings()).map(({ start }) => start)
@@ -32,12 +30,12 @@ describeEachServer((server) => {
   })
 
   test('adds the description to a listed recording', async () => {
-    const listed = await findUnwatched()
+    const listed = await findUnwatchedRecording()
 
     const { description, ...fields } = await server.client.getRecording({ recordingId: listed.id })
 
     expect(fields).toEqual(listed)
-    expect(description).toBeDefined()
+    expect(description).toEqual(expect.any(String))
   })
 
   test('rejects an unknown recordingId with not_found', async () => {
@@ -49,7 +47,7 @@ describeEachServer((server) => {
     { lastPositionSec: 15 },
     { isWatched: true, lastPositionSec: 0 }
   ])('stores the changes %j', async (changes) => {
-    const { id: recordingId } = await findUnwatched()
+    const { id: recordingId } = await findUnwatchedRecording()
 
     const updated = await server.client.updateRecording({ recordingId, changes })
 
@@ -58,19 +56,19 @@ describeEachServer((server) => {
   })
 
   test('marks a recording unwatched', async () => {
-    const { id: recordingId } = await findListed(({ isWatched }) => isWatched)
+    const { id: recordingId } = await findRecording(({ isWatched }) => isWatched)
 
     await server.client.updateRecording({ recordingId, changes: { isWatched: false } })
 
-    expect(await findListedById(recordingId)).toMatchObject({ isWatched: false })
+    expect(await findRecordingById(recordingId)).toMatchObject({ isWatched: false })
   })
 
   test('deletes a recording', async () => {
-    const { id: recordingId } = await findUnwatched()
+    const { id: recordingId } = await findUnwatchedRecording()
 
     await server.client.deleteRecording({ recordingId, alsoDeleteFile: true })
 
-    expect(await findListedById(recordingId)).toBeUndefined()
+    expect(await findRecordingById(recordingId)).toBeUndefined()
   })
 
   test('treats the delete of an unknown recording as done', async () => {
@@ -78,31 +76,31 @@ describeEachServer((server) => {
   })
 
   test('omits an active recording from the ended ones', async () => {
-    const { recordingId } = await findActive()
+    const { recordingId } = await waitForActiveRecording(server.client)
 
-    expect(await findListedById(recordingId)).toBeUndefined()
+    expect(await findRecordingById(recordingId)).toBeUndefined()
   })
 
   test('gives an active recording its planned stop', async () => {
-    const { recordingId, stop } = await findActive()
+    const { recordingId, stop } = await waitForActiveRecording(server.client)
 
     expect(await server.client.getRecording({ recordingId }))
       .toMatchObject({ status: 'recording', stop })
   })
 
   test('refuses to delete an active recording', async () => {
-    const { recordingId } = await findActive()
+    const { recordingId } = await waitForActiveRecording(server.client)
 
     await expect(server.client.deleteRecording({ recordingId, alsoDeleteFile: true }))
       .rejects.toMatchObject({ code: 'recording_active' })
   })
 
   test('keeps a stopped recording as partial', async () => {
-    const { recordingId } = await findActive()
+    const { recordingId } = await waitForActiveRecording(server.client)
 
     await server.client.stopRecording({ recordingId })
 
-    expect(await waitUntil(() => findListedById(recordingId)))
+    expect(await waitUntil(() => findRecordingById(recordingId)))
       .toMatchObject({ status: 'partial', failureReason: expect.any(String) })
   })
 

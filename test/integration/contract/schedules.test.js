@@ -16,11 +16,11 @@ describeEachServer((server) => {
     return schedule
   }
 
-  const createOnce = () => createSchedule({ type: 'once', programId: program.id })
+  const createOnceSchedule = () => createSchedule({ type: 'once', programId: program.id })
   const createSeries = () =>
     createSchedule({ type: 'series', titleRule: program.title, skipDuplicates: false })
 
-  async function findUpcoming () {
+  async function findUpcomingRecording () {
     const upcomingRecordings = await server.client.listUpcomingRecordings()
     return upcomingRecordings.find(({ programId }) => programId === program.id)
   }
@@ -42,13 +42,13 @@ describeEachServer((server) => {
   })
 
   test('lists a schedule as its create returned it', async () => {
-    const schedule = await createOnce()
+    const schedule = await createOnceSchedule()
 
     expect(await server.client.listSchedules()).toContainEqual(schedule)
   })
 
   test('plans exactly one airing for a once schedule', async () => {
-    const schedule = await createOnce()
+    const schedule = await createOnceSchedule()
 
     const upcomingRecordings = await server.client.listUpcomingRecordings()
 
@@ -95,7 +95,7 @@ describeEachServer((server) => {
   })
 
   test('changes only the given fields', async () => {
-    const schedule = await createOnce()
+    const schedule = await createOnceSchedule()
 
     const updated = await server.client.updateSchedule({ schedule, changes: { postMin: 20 } })
 
@@ -103,16 +103,16 @@ describeEachServer((server) => {
   })
 
   test('plans nothing for a deactivated schedule', async () => {
-    const schedule = await createOnce()
+    const schedule = await createOnceSchedule()
 
     const updated = await server.client.updateSchedule({ schedule, changes: { isActive: false } })
 
     expect(updated.nextRunAt).toBeNull()
-    expect(await findUpcoming()).toBeUndefined()
+    expect(await findUpcomingRecording()).toBeUndefined()
   })
 
   test('rejects the edit of a stale schedule with schedule_modified', async () => {
-    const schedule = await createOnce()
+    const schedule = await createOnceSchedule()
     await server.client.updateSchedule({ schedule, changes: { name: 'First edit' } })
 
     await expect(server.client.updateSchedule({ schedule, changes: { name: 'Second edit' } }))
@@ -120,7 +120,7 @@ describeEachServer((server) => {
   })
 
   test('rejects a deleted schedule with not_found', async () => {
-    const { id: scheduleId } = await createOnce()
+    const { id: scheduleId } = await createOnceSchedule()
 
     await server.client.deleteSchedule({ scheduleId })
 
@@ -137,7 +137,7 @@ describeEachServer((server) => {
 
     await server.client.cancelProgram({ programId: program.id })
 
-    expect(await findUpcoming()).toMatchObject({ status: 'cancelled' })
+    expect(await findUpcomingRecording()).toMatchObject({ status: 'cancelled' })
     expect(await server.client.getProgram({ programId: program.id }))
       .toMatchObject({ isScheduled: false, scheduleId: schedule.id })
   })
@@ -162,6 +162,6 @@ describeEachServer((server) => {
 
     await server.client.restoreProgram({ programId: program.id })
 
-    expect(await findUpcoming()).toMatchObject({ status: 'scheduled' })
+    expect(await findUpcomingRecording()).toMatchObject({ status: 'scheduled' })
   })
 })

@@ -2,7 +2,7 @@ import { createAircheckClient } from '#app/api/aircheck/client.js'
 import { createRecordingClient, detectServer, SERVER_KINDS } from '#app/api/recording-client.js'
 import { findClosedPort } from '#test/helpers/closed-port.js'
 import { waitUntil } from '#test/helpers/wait-until.js'
-import { describeEachServer } from './servers.js'
+import { describeEachServer, waitForActiveRecording } from './servers.js'
 
 const CAPABILITIES_BY_FUNCTION = {
   extendRecording: 'canExtendRecording',
@@ -37,7 +37,7 @@ describeEachServer((server) => {
   })
 
   test('reports the tuner of an active recording', async () => {
-    const active = await waitUntil(async () => (await server.client.listActiveRecordings())[0])
+    const active = await waitForActiveRecording(server.client)
 
     const tuner = await waitUntil(async () => {
       const { tuners } = await server.client.getStatus()

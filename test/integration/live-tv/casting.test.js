@@ -1,10 +1,9 @@
 import { connectMediaCenter, pollFailed, storeKodiStatus } from '#app/store/kodi.js'
 import { watchOnMediaCenter, watchOnPhone } from '#app/store/live-playback.js'
-import { tuneChannel } from '#app/store/live-session.js'
-import {
-  buildKodiStatus, buildMediaCenter, mockKodiClient
-} from '#test/helpers/mock-kodi-client.js'
-import { createLiveStore, STREAM_URL } from './live-store.js'
+import { buildKodiStatus, mockKodiClient } from '#test/helpers/mock-kodi-client.js'
+import { neverRespond } from '#test/helpers/responses.js'
+import { buildMediaCenter } from '#test/helpers/settings.js'
+import { createTunedStore, STREAM_URL } from './live-store.js'
 
 const MEDIA = { url: STREAM_URL, title: 'Terra' }
 
@@ -14,14 +13,12 @@ const reportIdleKodi = () => storeKodiStatus({ ...buildKodiStatus(), player: nul
 async function tuneOnArgus () {
   const kodi = mockKodiClient()
   kodi.castMedia.mockResolvedValue(buildKodiStatus({ player: { file: STREAM_URL } }))
-  const liveStore = await createLiveStore({ kind: 'argus' })
-  await liveStore.dispatch(tuneChannel('terra'))
-  return { ...liveStore, kodi }
+  return { ...await createTunedStore({ kind: 'argus' }), kodi }
 }
 
 test('the foreground service starts before Kodi confirms the cast', async () => {
   const { dispatch, foregroundService, kodi } = await tuneOnArgus()
-  kodi.castMedia.mockReturnValue(new Promise(() => {}))
+  kodi.castMedia.mockImplementation(neverRespond)
 
   await dispatch(castStream())
 

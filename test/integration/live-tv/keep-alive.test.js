@@ -1,18 +1,12 @@
 import { watchOnPhone } from '#app/store/live-playback.js'
-import { tuneChannel } from '#app/store/live-session.js'
 import { buildLiveStream } from '#test/helpers/api-factories.js'
-import { createLiveStore, respondAfter, STREAM_URL } from './live-store.js'
+import { respondAfter } from '#test/helpers/responses.js'
+import { createTunedStore, STREAM_URL } from './live-store.js'
 
 const openPlayer = () => watchOnPhone({ url: STREAM_URL, title: 'Terra' })
 
-async function tuneOnServer (kind) {
-  const liveStore = await createLiveStore({ kind })
-  await liveStore.dispatch(tuneChannel('terra'))
-  return liveStore
-}
-
 test('sends a keep-alive every 10 s', async () => {
-  const { client } = await tuneOnServer('argus')
+  const { client } = await createTunedStore({ kind: 'argus' })
 
   await jest.advanceTimersByTimeAsync(60_000)
 
@@ -20,7 +14,7 @@ test('sends a keep-alive every 10 s', async () => {
 })
 
 test('the player opens only after the foreground service has started', async () => {
-  const { dispatch, foregroundService, videoPlayer } = await tuneOnServer('argus')
+  const { dispatch, foregroundService, videoPlayer } = await createTunedStore({ kind: 'argus' })
   foregroundService.start = respondAfter(200)
 
   await dispatch(openPlayer())
@@ -31,7 +25,8 @@ test('the player opens only after the foreground service has started', async () 
 })
 
 test('a refused foreground service gives a warning, and the player still opens', async () => {
-  const { dispatch, foregroundService, videoPlayer, getToastMessage } = await tuneOnServer('argus')
+  const { dispatch, foregroundService, videoPlayer, getToastMessage } =
+    await createTunedStore({ kind: 'argus' })
   foregroundService.start = () => Promise.reject(new Error('Start not allowed'))
 
   await dispatch(openPlayer())
@@ -41,7 +36,7 @@ test('a refused foreground service gives a warning, and the player still opens',
 })
 
 test('the foreground service stops when no player is installed', async () => {
-  const { store, foregroundService, videoPlayer } = await tuneOnServer('argus')
+  const { store, foregroundService, videoPlayer } = await createTunedStore({ kind: 'argus' })
   videoPlayer.isInstalled = false
 
   await expect(store.dispatch(openPlayer())).rejects.toMatchObject({ code: 'no_player' })
@@ -50,7 +45,7 @@ test('the foreground service stops when no player is installed', async () => {
 })
 
 test('a server that needs no keep-alive gets no foreground service', async () => {
-  const { dispatch, foregroundService } = await tuneOnServer('aircheck')
+  const { dispatch, foregroundService } = await createTunedStore({ kind: 'aircheck' })
 
   await dispatch(openPlayer())
 
@@ -58,7 +53,8 @@ test('a server that needs no keep-alive gets no foreground service', async () =>
 })
 
 test('the result of a player releases nothing', async () => {
-  const { client, dispatch, foregroundService, videoPlayer } = await tuneOnServer('argus')
+  const { client, dispatch, foregroundService, videoPlayer } =
+    await createTunedStore({ kind: 'argus' })
   videoPlayer.result = { positionSec: 60, durationSec: 60, isCompleted: true }
 
   await dispatch(openPlayer())
@@ -69,7 +65,7 @@ test('the result of a player releases nothing', async () => {
 })
 
 test('the Stop action of the service settles only after the release', async () => {
-  const { client, dispatch, foregroundService } = await tuneOnServer('argus')
+  const { client, dispatch, foregroundService } = await createTunedStore({ kind: 'argus' })
   client.releaseLiveStream.mockImplementation(respondAfter(3000))
   const onSettled = jest.fn()
   await dispatch(openPlayer())
@@ -83,7 +79,7 @@ test('the Stop action of the service settles only after the release', async () =
 })
 
 test('the keep-alive and its service end with the stream', async () => {
-  const { client, dispatch, foregroundService } = await tuneOnServer('argus')
+  const { client, dispatch, foregroundService } = await createTunedStore({ kind: 'argus' })
   await dispatch(openPlayer())
 
   client.getLiveStream.mockResolvedValue(buildLiveStream({ state: 'ended', endReason: 'unknown' }))

@@ -1,9 +1,8 @@
-import { DEFAULT_SETTINGS, writeSettings } from '#app/storage/settings.js'
-import { selectLiveSession } from '#app/store/live-session.js'
+import { selectLiveSession, tuneChannel } from '#app/store/live-session.js'
 import { createStandInAdapters } from '#dev/stand-ins/stand-in-adapters.js'
 import { buildLiveStream } from '#test/helpers/api-factories.js'
-import { buildMediaCenter } from '#test/helpers/mock-kodi-client.js'
 import { mockRecordingClient } from '#test/helpers/mock-recording-client.js'
+import { buildMediaCenter, buildServerConfig, seedSettings } from '#test/helpers/settings.js'
 import { createTestStore } from '#test/helpers/store.js'
 
 export const STREAM_URL = 'rtsp://127.0.0.1:554/stream1'
@@ -20,9 +19,11 @@ export async function createLiveStore ({ kind = 'aircheck', client: overrides, s
     ...overrides
   })
   const deviceAdapters = createStandInAdapters()
-  await writeSettings(deviceAdapters.keyValueStorage, {
-    ...DEFAULT_SETTINGS,
-    servers: [{ id: 'home', kind, isActive: true }, { id: 'attic', kind, isActive: false }],
+  await seedSettings(deviceAdapters, {
+    servers: [
+      buildServerConfig({ id: 'home', kind }),
+      buildServerConfig({ id: 'attic', kind, isActive: false })
+    ],
     mediaCenters: [buildMediaCenter(), buildMediaCenter({ id: 'bedroom', isDefault: false })],
     ...settings
   })
@@ -42,7 +43,9 @@ export async function createLiveStore ({ kind = 'aircheck', client: overrides, s
   }
 }
 
-/** Returns an implementation of a client function that takes `durationMs` to answer. */
-export function respondAfter (durationMs, response) {
-  return () => new Promise((resolve) => setTimeout(resolve, durationMs, response))
+/** Creates a store of `createLiveStore` that has tuned the channel `terra`. */
+export async function createTunedStore (options) {
+  const liveStore = await createLiveStore(options)
+  await liveStore.dispatch(tuneChannel('terra'))
+  return liveStore
 }

@@ -4,7 +4,8 @@ import { stopLiveSession, tuneChannel } from '#app/store/live-session.js'
 import { activateServer, deleteServer } from '#app/store/servers.js'
 import { buildLiveStream } from '#test/helpers/api-factories.js'
 import { mockRecordingClient } from '#test/helpers/mock-recording-client.js'
-import { createLiveStore, respondAfter, STREAM_URL } from './live-store.js'
+import { neverRespond, respondAfter } from '#test/helpers/responses.js'
+import { createLiveStore, createTunedStore, STREAM_URL } from './live-store.js'
 
 test('a stream that arrives after a cancel is released', async () => {
   const { client, dispatch, getSession } = await createLiveStore({
@@ -20,10 +21,9 @@ test('a stream that arrives after a cancel is released', async () => {
 })
 
 test('a channel change tunes only after the previous stream is released', async () => {
-  const { client, dispatch } = await createLiveStore({
+  const { client, dispatch } = await createTunedStore({
     client: { releaseLiveStream: respondAfter(3000) }
   })
-  await dispatch(tuneChannel('terra'))
 
   await dispatch(tuneChannel('arena'))
   expect(client.releaseLiveStream).toHaveBeenCalledWith({ liveStreamId: 'terra' })
@@ -57,10 +57,9 @@ test('a release is retried only once, and its failure is reported', async () => 
 })
 
 test('a release without a response is dropped after 30 s', async () => {
-  const { dispatch, getSession } = await createLiveStore({
-    client: { releaseLiveStream: () => new Promise(() => {}) }
+  const { dispatch, getSession } = await createTunedStore({
+    client: { releaseLiveStream: neverRespond }
   })
-  await dispatch(tuneChannel('terra'))
   await dispatch(tuneChannel('arena'))
 
   await jest.advanceTimersByTimeAsync(29_999)
@@ -74,8 +73,7 @@ test.each([
   { change: 'activating another server', action: activateServer('attic') },
   { change: 'deleting the server', action: deleteServer('home') }
 ])('$change releases the stream on the server that tuned it', async ({ action }) => {
-  const { client, dispatch, getSession } = await createLiveStore()
-  await dispatch(tuneChannel('terra'))
+  const { client, dispatch, getSession } = await createTunedStore()
   const atticClient = mockRecordingClient({ releaseLiveStream: () => null })
 
   await dispatch(action)

@@ -1,9 +1,8 @@
 import { ApiError } from '#app/api/api-error.js'
 import { stopLiveSession, tuneChannel } from '#app/store/live-session.js'
 import { buildLiveStream } from '#test/helpers/api-factories.js'
-import { createLiveStore, STREAM_URL } from './live-store.js'
-
-const UNREACHABLE_ERROR = new ApiError({ code: 'unreachable', message: 'Server not reachable' })
+import { UNREACHABLE_ERROR } from '#test/helpers/responses.js'
+import { createLiveStore, createTunedStore, STREAM_URL } from './live-store.js'
 
 test('a session is tuning until the server reports a picture', async () => {
   const { client, dispatch, getSession } = await createLiveStore()
@@ -62,8 +61,7 @@ test('a tune that fails after a cancel shows no error', async () => {
 })
 
 test('a stream that the server has forgotten ends at the next poll', async () => {
-  const { client, dispatch, getSession } = await createLiveStore()
-  await dispatch(tuneChannel('terra'))
+  const { client, getSession } = await createTunedStore()
 
   client.getLiveStream.mockRejectedValue(new ApiError({ code: 'not_found', message: 'Ended' }))
   await jest.advanceTimersByTimeAsync(10_000)
@@ -72,8 +70,7 @@ test('a stream that the server has forgotten ends at the next poll', async () =>
 })
 
 test('a session survives 50 s of failed polls', async () => {
-  const { client, dispatch, getSession } = await createLiveStore()
-  await dispatch(tuneChannel('terra'))
+  const { client, getSession } = await createTunedStore()
 
   client.getLiveStream.mockRejectedValue(UNREACHABLE_ERROR)
   await jest.advanceTimersByTimeAsync(50_000)
@@ -82,8 +79,7 @@ test('a session survives 50 s of failed polls', async () => {
 })
 
 test('a minute of failed polls ends the session without a release', async () => {
-  const { client, dispatch, getSession } = await createLiveStore()
-  await dispatch(tuneChannel('terra'))
+  const { client, getSession } = await createTunedStore()
 
   client.getLiveStream.mockRejectedValue(UNREACHABLE_ERROR)
   await jest.advanceTimersByTimeAsync(60_000)

@@ -34,7 +34,7 @@ beforeEach(async () => {
   await store.dispatch(saveMediaCenter({ name: 'Living room', ...fakeKodi.connection }))
 })
 
-async function pollAt (positionSec, overrides) {
+async function pollAtPosition (positionSec, overrides) {
   kodi.startPlayback({ file: RECORDING_URL, positionSec, durationSec: 3600, ...overrides })
   const clock = jest.spyOn(Date, 'now').mockReturnValue(kodi.state.playback.positionSetAtMs)
   await store.dispatch(sendKodiCommand((client) => client.getStatus()))
@@ -53,23 +53,23 @@ async function listSavedChanges () {
 }
 
 test('saves once per 30 s of playback', async () => {
-  for (const positionSec of [600, 610, 620, 630, 640]) await pollAt(positionSec)
+  for (const positionSec of [600, 610, 620, 630, 640]) await pollAtPosition(positionSec)
 
   expect(await listSavedChanges()).toEqual([{ lastPositionSec: 630 }])
 })
 
 test('saves once when playback pauses', async () => {
-  await pollAt(600)
+  await pollAtPosition(600)
 
-  await pollAt(605, { isPaused: true })
-  await pollAt(605, { isPaused: true })
+  await pollAtPosition(605, { isPaused: true })
+  await pollAtPosition(605, { isPaused: true })
 
   expect(await listSavedChanges()).toEqual([{ lastPositionSec: 605 }])
 })
 
 test('saves the last position when playback stops', async () => {
-  await pollAt(600)
-  await pollAt(610)
+  await pollAtPosition(600)
+  await pollAtPosition(610)
 
   await stopPlayback()
 
@@ -77,8 +77,8 @@ test('saves the last position when playback stops', async () => {
 })
 
 test('saves the last position when the app stops polling', async () => {
-  await pollAt(600)
-  await pollAt(610)
+  await pollAtPosition(600)
+  await pollAtPosition(610)
 
   store.dispatch(pollingStopped())
 
@@ -86,8 +86,8 @@ test('saves the last position when the app stops polling', async () => {
 })
 
 test('saves the last position when another cast replaces the recording', async () => {
-  await pollAt(600)
-  await pollAt(610)
+  await pollAtPosition(600)
+  await pollAtPosition(610)
 
   await castMedia({ url: 'rtsp://nas/stream', title: 'News' })
 
@@ -95,8 +95,8 @@ test('saves the last position when another cast replaces the recording', async (
 })
 
 test('marks a recording that plays to its end as watched', async () => {
-  await pollAt(600)
-  await pollAt(3599)
+  await pollAtPosition(600)
+  await pollAtPosition(3599)
 
   await stopPlayback()
 
@@ -107,13 +107,13 @@ test('the end of a file that was cast while growing is not the end of its record
   await runQuery(store, getRecording, { recordingId: recording.id })
   await castMedia({ url: RECORDING_URL, recording: { ...recording, status: 'recording' } })
 
-  await pollAt(1799, { durationSec: 1800 })
+  await pollAtPosition(1799, { durationSec: 1800 })
 
   expect(await listSavedChanges()).toEqual([{ lastPositionSec: 1799 }])
 })
 
 test('a TV left paused does not overwrite a later saved position', async () => {
-  await pollAt(100, { isPaused: true })
+  await pollAtPosition(100, { isPaused: true })
 
   await stopPlayback()
 
@@ -121,7 +121,7 @@ test('a TV left paused does not overwrite a later saved position', async () => {
 })
 
 test('saves the position that the TV reached while the app was closed', async () => {
-  await pollAt(2400, { isPaused: true })
+  await pollAtPosition(2400, { isPaused: true })
 
   expect(await listSavedChanges()).toEqual([{ lastPositionSec: 2400 }])
 })
@@ -131,13 +131,13 @@ test('saves the position of a cast whose address is in no list', async () => {
   await runQuery(store, getRecording, { recordingId: recording.id })
   await castMedia({ url: file, title: recording.title, recording })
 
-  await pollAt(90, { file })
+  await pollAtPosition(90, { file })
 
   expect(await listSavedChanges()).toEqual([{ lastPositionSec: 90 }])
 })
 
 test('saves nothing for a file that is not a recording', async () => {
-  await pollAt(900, { file: 'smb://nas/movies/b.mkv' })
+  await pollAtPosition(900, { file: 'smb://nas/movies/b.mkv' })
 
   await stopPlayback()
 

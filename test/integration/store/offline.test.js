@@ -16,13 +16,13 @@ beforeEach(async () => {
   router.use((request, response, next) => (isReachable ? next() : request.socket.destroy()))
 })
 
-async function goOffline () {
+async function dropConnection () {
   isReachable = false
   await runQuery(store, listRecordings)
 }
 
 test('is offline after a network failure', async () => {
-  await goOffline()
+  await dropConnection()
 
   expect(selectConnectionStatus(store.getState())).toBe('offline')
 })
@@ -40,7 +40,7 @@ test.each([
 
 test('refuses a write while offline', async () => {
   router.patch('/recordings/1', (request, response) => response.json(buildRecording()))
-  await goOffline()
+  await dropConnection()
   isReachable = true
 
   const args = { recordingId: '1', changes: { isWatched: true } }
@@ -52,7 +52,7 @@ test('refuses a write while offline', async () => {
 test.each([200, 503])('refetches a failed query once another gets HTTP %i', async (httpStatus) => {
   router.get('/channels', (request, response) => response.status(httpStatus).json([]))
   router.get('/recordings', (request, response) => response.json([buildRecording()]))
-  await goOffline()
+  await dropConnection()
   isReachable = true
 
   await runQuery(store, listChannels)

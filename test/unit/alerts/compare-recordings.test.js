@@ -1,5 +1,5 @@
-import { createPollerWithBaseline } from '#test/helpers/alert-polls.js'
 import { buildActiveRecording, buildRecording } from '#test/helpers/api-factories.js'
+import { createPollerWithBaseline } from './poller.js'
 
 const activeRecordings = [buildActiveRecording({ recordingId: 'recording-1' })]
 const endedRecordings = [buildRecording({ id: 'recording-1' })]

@@ -1,5 +1,5 @@
-import { createPollerWithBaseline } from '#test/helpers/alert-polls.js'
 import { buildSchedule } from '#test/helpers/api-factories.js'
+import { createPollerWithBaseline } from './poller.js'
 
 const ORIGINAL = buildSchedule({ id: 'schedule-1', lastModified: '2027-01-01T12:00:00.000Z' })
 const EDITED = { ...ORIGINAL, lastModified: '2027-01-08T21:00:00.000Z' }

@@ -1,17 +1,17 @@
 import { addHours } from 'date-fns'
 import fc from 'fast-check'
 
-import { createPoller, createPollerWithBaseline } from '#test/helpers/alert-polls.js'
 import { buildActiveRecording, buildRecording, buildSchedule } from '#test/helpers/api-factories.js'
+import { createPoller, createPollerWithBaseline } from './poller.js'
 
-const BUSY_SNAPSHOT = {
+const POPULATED_SNAPSHOT = {
   activeRecordings: [buildActiveRecording({ recordingId: 'recording-1' })],
   endedRecordings: [buildRecording({ id: 'recording-2' })],
   schedules: [buildSchedule()]
 }
 
 test('the first poll only stores the baseline', () => {
-  expect(createPoller().poll(BUSY_SNAPSHOT)).toEqual([])
+  expect(createPoller().poll(POPULATED_SNAPSHOT)).toEqual([])
 })
 
 test.each([
@@ -20,7 +20,7 @@ test.each([
 ])('a baseline expires after days: a poll at %s gives %i alerts', (requestedAt, alertCount) => {
   const poller = createPollerWithBaseline({ requestedAt: '2027-01-08T12:00:00Z' })
 
-  expect(poller.poll({ ...BUSY_SNAPSHOT, requestedAt })).toHaveLength(alertCount)
+  expect(poller.poll({ ...POPULATED_SNAPSHOT, requestedAt })).toHaveLength(alertCount)
 })
 
 describe('for any recordings, poll times and clock skew', () => {

@@ -30,24 +30,24 @@ const STORED_SCHEDULE = buildStoredSchedule({
   }
 })
 
-function editStored (stored, changes) {
+function editSchedule (stored, changes) {
   return applyChanges({ stored, schedule: readSchedule(stored), changes })
 }
 
 function editRules (rules, changes) {
-  const { Rules } = editStored(buildStoredSchedule({ rules }), changes)
+  const { Rules } = editSchedule(buildStoredSchedule({ rules }), changes)
   return Object.fromEntries(Rules.map((rule) => [rule.Type, rule.Arguments]))
 }
 
 test('any changes read back as they were written', () => {
   fc.assert(fc.property(arbitraryChanges, (changes) => {
-    expect(readSchedule(editStored(STORED_SCHEDULE, changes))).toMatchObject({ ...changes })
+    expect(readSchedule(editSchedule(STORED_SCHEDULE, changes))).toMatchObject({ ...changes })
   }), { seed: 67 })
 })
 
 test('any changes preserve unknown rules, null padding and processing commands', () => {
   fc.assert(fc.property(arbitraryChanges, (changes) => {
-    expect(editStored(STORED_SCHEDULE, changes)).toMatchObject({
+    expect(editSchedule(STORED_SCHEDULE, changes)).toMatchObject({
       Rules: expect.arrayContaining([{ Type: 'CategoryEquals', Arguments: ['Politics'] }]),
       PostRecordSeconds: null,
       ProcessingCommands: [{ Name: 'Remove ads' }]
@@ -80,10 +80,10 @@ test('choosing any channel removes the channel rule', () => {
 test('another edit preserves a name that is too long for the editor', () => {
   const stored = buildStoredSchedule({ Name: 'n'.repeat(200) })
 
-  expect(editStored(stored, { isActive: false })).toEqual({ ...stored, IsActive: false })
+  expect(editSchedule(stored, { isActive: false })).toEqual({ ...stored, IsActive: false })
 })
 
 test('refuses a limited keep policy without a count', () => {
-  expect(() => editStored(buildStoredSchedule(), { keepPolicy: 'lastN' }))
+  expect(() => editSchedule(buildStoredSchedule(), { keepPolicy: 'lastN' }))
     .toThrow('Enter how many to keep')
 })

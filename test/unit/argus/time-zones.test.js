@@ -8,8 +8,9 @@ test('names the zone of the device when the server has its offset', () => {
   expect(getServerTimeZone(serverDate)).toBe(Intl.DateTimeFormat().resolvedOptions().timeZone)
 })
 
+// No device is at this offset.
 test('names the offset of a server in another zone', () => {
-  expect(getServerTimeZone({ date: WINTER_DATE, offsetMin: -570 })).toBe('UTC-09:30')
+  expect(getServerTimeZone({ date: WINTER_DATE, offsetMin: -555 })).toBe('UTC-09:15')
 })
 
 test('moves the days back when the window starts on the previous day of the server', () => {
