@@ -1,46 +1,38 @@
 import { addMinutes } from 'date-fns'
 
+import { getButton, getRow, pressButton, waitForText } from '#test/fixtures/locators.js'
 import { expect, test } from '#test/fixtures/test.js'
-import { waitUntil } from '#test/helpers/wait-until.js'
-
-/** Starts a real recording and resolves with it once its file has data. */
-async function startRecording ({ addPrograms, client }) {
-  const [program] = await addPrograms([{ title: 'Cup Night', start: new Date() }])
-  await client.createSchedule({ schedule: { name: 'Cup', type: 'once', programId: program.id } })
-  const { recordingId } = await waitUntil(async () => (await client.listActiveRecordings())[0])
-  await waitUntil(async () => (await client.getRecording({ recordingId })).fileSizeBytes > 0)
-  return client.getRecording({ recordingId })
-}
 
 test('Active now shows a new recording after 30 s', async ({ page, app, server }) => {
   await page.clock.install()
   const firstResponse = page.waitForResponse('**/api/v1/active-recordings')
   await app.open()
   await firstResponse
-  await startRecording(server)
+  await waitForText(page, 'No recordings yet')
+  await server.startRecording({ title: 'Cup Night' })
 
   await page.clock.fastForward(30_000)
 
-  await expect(page.getByRole('button', { name: 'Cup Night' })).toBeVisible()
+  await expect(getRow(page, 'Cup Night')).toBeVisible()
 })
 
 test.describe('an active recording', () => {
   let recording
 
   test.beforeEach(async ({ page, app, server }) => {
-    recording = await startRecording(server)
+    recording = await server.startRecording({ title: 'Cup Night' })
     await app.open()
-    await page.getByRole('button', { name: 'Cup Night' }).click()
+    await getRow(page, 'Cup Night').click()
   })
 
   test('plays from the URL that follows its file', async ({ page, app }) => {
-    await page.getByRole('button', { name: 'Play on phone' }).click()
+    await pressButton(page, 'Play on phone')
 
     await expect.poll(app.listIntents).toMatchObject([{ url: recording.httpUrl, positionSec: 0 }])
   })
 
   test('can be extended by 30 minutes', async ({ page, server }) => {
-    await page.getByRole('button', { name: 'Extend' }).click()
+    await pressButton(page, 'Extend')
     await page.getByRole('menuitem', { name: '30 minutes' }).click()
 
     await expect.poll(server.client.listActiveRecordings)
@@ -48,12 +40,12 @@ test.describe('an active recording', () => {
   })
 
   test('moves to the list when it is stopped', async ({ page, app }) => {
-    await page.getByRole('button', { name: 'Stop recording' }).click()
-    await page.getByRole('dialog').getByRole('button', { name: 'Stop' }).click()
-    await page.getByRole('button', { name: 'Delete' }).waitFor()
+    await pressButton(page, 'Stop recording')
+    await pressButton(page.getByRole('dialog'), 'Stop')
+    await getButton(page, 'Delete').waitFor()
 
     await app.pressBack()
 
-    await expect(page.getByRole('button', { name: 'Cup Night' })).toContainText('Partial')
+    await expect(getRow(page, 'Cup Night')).toContainText('Partial')
   })
 })

@@ -1,4 +1,5 @@
 import { paths } from '#app/navigation/paths.js'
+import { getButton, pressButton } from '#test/fixtures/locators.js'
 import { expect, test } from '#test/fixtures/test.js'
 
 test.beforeEach(async ({ app, page }) => {
@@ -18,13 +19,13 @@ test('a launch without the server shows saved data and its age', async ({ app, p
 test('a dropped connection disables the guide update', async ({ page, server }) => {
   server.faults.droppedConnection = true
 
-  await expect(page.getByRole('button', { name: 'Update guide now' })).toBeDisabled()
+  await expect(getButton(page, 'Update guide now')).toBeDisabled()
 })
 
 test('Retry reports that the server is still unreachable', async ({ page, server }) => {
   server.faults.droppedConnection = true
 
-  await page.getByRole('button', { name: 'Retry' }).click()
+  await pressButton(page, 'Retry')
 
   await expect(page.getByText(`Server not reachable at 127.0.0.1:${server.port}`)).toBeVisible()
 })
@@ -33,7 +34,7 @@ test('a refused login leads to the Server Editor', async ({ page, server }) => {
   server.faults.wrongPassword = true
   await expect(page.getByRole('status')).toContainText('Wrong username or password')
 
-  await page.getByRole('button', { name: 'Edit' }).click()
+  await pressButton(page, 'Edit')
 
   await expect(page.getByLabel('Name', { exact: true })).toHaveValue('Home server')
 })

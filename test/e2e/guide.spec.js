@@ -2,7 +2,9 @@ import { addMinutes, startOfHour } from 'date-fns'
 
 import { SLOT_WIDTH } from '#app/guide/timeline.js'
 import { paths } from '#app/navigation/paths.js'
+import { installMiddayClock } from '#test/fixtures/clock.js'
 import { scrollGuide, waitForGuide } from '#test/fixtures/guide.js'
+import { pressButton } from '#test/fixtures/locators.js'
 import { expect, test } from '#test/fixtures/test.js'
 
 /** Imports channels that each have half-hour programs from 3 hours before `now` to 6 after. */
@@ -53,6 +55,7 @@ test('mounts no more rows and cells for 300 channels than for 30', async ({
 })
 
 test('keeps its day and scroll position behind another tab', async ({ page, app }) => {
+  await installMiddayClock(page)
   await app.open({ path: paths.guide })
   await page.getByRole('radio', { name: 'Tomorrow' }).click()
   await scrollGuide(page, { x: 50, y: 100 })
@@ -78,11 +81,12 @@ test('shows the title of a program that began hours ago', async ({ page, app, se
 })
 
 test('Now brings the now line back into view', async ({ page, app }) => {
+  await installMiddayClock(page)
   await app.open({ path: paths.guide })
   await page.getByRole('radio').last().click()
   await expect(page.getByTestId('guide-now-line')).not.toBeInViewport()
 
-  await page.getByRole('button', { name: 'Now', exact: true }).click()
+  await pressButton(page, 'Now')
 
   await expect(page.getByTestId('guide-now-line')).toBeInViewport()
 })
@@ -99,7 +103,7 @@ test('lists only the channels of the selected group', async ({ page, app }) => {
 test.describe('in Berlin', () => {
   test.use({ timezoneId: 'Europe/Berlin' })
 
-  const findRulerLabel = (page, text) => page.getByTestId('guide-ruler').getByText(text)
+  const getRulerLabel = (page, text) => page.getByTestId('guide-ruler').getByText(text)
 
   const CLOCK_CHANGES = [
     { hourCount: 23, time: '2027-03-28T01:40+01:00', expectedLabels: '01:30 03:00 03:30' },
@@ -109,7 +113,7 @@ test.describe('in Berlin', () => {
     test(`draws a day of ${hourCount} hours`, async ({ page, app }) => {
       await page.clock.install({ time })
       await app.open({ path: paths.guide })
-      await expect.poll(async () => (await findRulerLabel(page, ':').allTextContents()).join(' '))
+      await expect.poll(async () => (await getRulerLabel(page, ':').allTextContents()).join(' '))
         .toContain(expectedLabels)
       const todayOffsets = await readScrollOffsets(page)
 
@@ -123,12 +127,12 @@ test.describe('in Berlin', () => {
   test('keeps the same time in view at midnight', async ({ page, app }) => {
     await page.clock.install({ time: '2027-01-08T23:50+01:00' })
     await app.open({ path: paths.guide })
-    await page.getByRole('button', { name: 'Tonight', exact: true }).click()
+    await pressButton(page, 'Tonight')
     await page.getByRole('radio', { name: 'Tomorrow' }).click()
 
     await page.clock.fastForward('15:00')
 
     await expect(page.getByRole('radio', { checked: true })).toHaveText('Today9')
-    await expect(findRulerLabel(page, '20:00')).toBeInViewport()
+    await expect(getRulerLabel(page, '20:00')).toBeInViewport()
   })
 })

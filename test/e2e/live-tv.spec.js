@@ -2,7 +2,7 @@ import { addMinutes } from 'date-fns'
 
 import { paths } from '#app/navigation/paths.js'
 import { pressChannel, tuneChannel, waitUntilLive } from '#test/fixtures/live-tv.js'
-import { getButton } from '#test/fixtures/locators.js'
+import { getButton, getRow, pressButton } from '#test/fixtures/locators.js'
 import { expect, test } from '#test/fixtures/test.js'
 
 async function listTunedChannels ({ client }) {
@@ -12,22 +12,26 @@ async function listTunedChannels ({ client }) {
 
 test.use({ tunerCount: 1 })
 
-test('a group lists its channels with the current and next program', async ({
-  page, app, server
-}) => {
+test('a channel shows its current and next program', async ({ page, app, server }) => {
   const [start, stop] = [addMinutes(new Date(), -20), addMinutes(new Date(), 40)]
   await server.addPrograms([
     { title: 'Cup Final', channelKey: 'arena', start, stop },
     { title: 'Match Report', channelKey: 'arena', start: stop }
   ])
+
   await app.open({ path: paths.liveTv })
 
-  await getButton(page, 'Channel group: All channels').click()
+  await expect(getRow(page, '· Arena')).toContainText(/min left.*Cup Final.*Match Report/)
+})
+
+test('a group lists only its channels', async ({ page, app }) => {
+  await app.open({ path: paths.liveTv })
+
+  await pressButton(page, 'Channel group: All channels')
   await page.getByRole('menuitem', { name: 'Sport' }).click()
 
-  const row = page.getByRole('button', { name: '· Arena' })
-  await expect(row).toContainText(/min left.*Cup Final.*Match Report/)
-  await expect(page.getByRole('button', { name: '· Meridian' })).toBeHidden()
+  await expect(getRow(page, '· Arena')).toBeVisible()
+  await expect(getRow(page, '· Meridian')).toBeHidden()
 })
 
 test('Watch live on Program Detail shows its channel tuned', async ({ page, app, server }) => {
@@ -36,10 +40,10 @@ test('Watch live on Program Detail shows its channel tuned', async ({ page, app,
   ])
   await app.open({ path: paths.program(program.id) })
 
-  await getButton(page, 'Watch live').click()
+  await pressButton(page, 'Watch live')
 
   await waitUntilLive(page, 'Tempo')
-  await expect(page.getByRole('button', { name: '· Tempo' })).toBeInViewport({ ratio: 0.9 })
+  await expect(getRow(page, '· Tempo')).toBeInViewport({ ratio: 0.9 })
 })
 
 test('the panel does not hide the row that was pressed', async ({ page, app }) => {
@@ -47,7 +51,7 @@ test('the panel does not hide the row that was pressed', async ({ page, app }) =
 
   await tuneChannel(page, 'Kite')
 
-  await expect(page.getByRole('button', { name: '· Kite' })).toBeInViewport({ ratio: 0.9 })
+  await expect(getRow(page, '· Kite')).toBeInViewport({ ratio: 0.9 })
 })
 
 test('a channel without a signal can be tuned again', async ({ page, app, tuner }) => {
@@ -57,7 +61,7 @@ test('a channel without a signal can be tuned again', async ({ page, app, tuner 
   await expect(page.getByRole('alert')).toContainText('No signal')
 
   tuner.switches.hasSignal = true
-  await getButton(page, 'Tune again').click()
+  await pressButton(page, 'Tune again')
 
   await expect(getButton(page, 'Watch on phone')).toBeEnabled()
 })
@@ -70,7 +74,7 @@ test('without a free tuner, one tap tunes the channel being recorded', async ({
   await pressChannel(page, 'Terra')
 
   const sheet = page.getByRole('dialog', { name: 'No tuner available' })
-  await sheet.getByRole('button', { name: 'Recording Cup Final' }).click()
+  await getRow(sheet, 'Recording Cup Final').click()
 
   await expect(page.getByRole('heading', { name: 'Live · Arena' })).toBeVisible()
 })
@@ -78,7 +82,7 @@ test('without a free tuner, one tap tunes the channel being recorded', async ({
 test('offline, the saved channels are listed but cannot be tuned', async ({
   page, app, server
 }) => {
-  const row = page.getByRole('button', { name: '· Terra' })
+  const row = getRow(page, '· Terra')
   await app.open({ path: paths.liveTv })
   await row.waitFor()
 
@@ -96,7 +100,7 @@ test.describe('with a tuned channel', () => {
   })
 
   test('the phone receives a URL that serves MPEG-TS', async ({ page, app }) => {
-    await getButton(page, 'Watch on phone').click()
+    await pressButton(page, 'Watch on phone')
 
     await expect.poll(app.listIntents).toMatchObject([{ title: 'Terra · Live TV' }])
     const [{ url }] = await app.listIntents()
@@ -109,21 +113,21 @@ test.describe('with a tuned channel', () => {
   test('a phone without a player shows the install message', async ({ page, app }) => {
     await app.setStandIn('videoPlayer', { isInstalled: false })
 
-    await getButton(page, 'Watch on phone').click()
+    await pressButton(page, 'Watch on phone')
 
     await expect(page.getByRole('dialog'))
       .toContainText('Install a video player that plays .ts files from network shares')
   })
 
   test('a cast opens the remote without a prompt', async ({ page, kodi }) => {
-    await getButton(page, 'Send to media center').click()
+    await pressButton(page, 'Send to media center')
 
     await expect(page.getByRole('heading', { name: 'Remote' })).toBeVisible()
     expect(kodi.getPlayback().file).toMatch(/\/live\.ts$/)
   })
 
   test('Stop frees the tuner', async ({ page, server }) => {
-    await getButton(page, 'Stop').click()
+    await pressButton(page, 'Stop')
 
     await expect.poll(() => listTunedChannels(server)).toEqual([])
   })
@@ -145,17 +149,17 @@ test.describe('with a tuned channel', () => {
     await app.openTab('Schedules')
     await expect(prompt.getByRole('button')).toHaveText(['Stay', 'Stop'])
 
-    await getButton(prompt, 'Stop').click()
+    await pressButton(prompt, 'Stop')
 
     await expect(page.getByRole('tab', { name: 'Schedules', selected: true })).toBeVisible()
     await expect.poll(() => listTunedChannels(server)).toEqual([])
   })
 
   test('Keep playing leaves the stream with its player', async ({ page, app, server }) => {
-    await getButton(page, 'Watch on phone').click()
+    await pressButton(page, 'Watch on phone')
     await app.pressBack()
 
-    await getButton(page, 'Keep playing').click()
+    await pressButton(page, 'Keep playing')
 
     await expect(page.getByRole('tab', { name: 'Recordings', selected: true })).toBeVisible()
     expect(await listTunedChannels(server)).toEqual(['Terra'])

@@ -1,22 +1,23 @@
 import { paths } from '#app/navigation/paths.js'
+import { getButton, pressButton } from '#test/fixtures/locators.js'
+import { addSeries } from '#test/fixtures/schedules.js'
 import { expect, test } from '#test/fixtures/test.js'
 
-test.use({
-  hasDemoData: true,
-  viewport: { width: 360, height: 400 },
-  contextOptions: { reducedMotion: 'reduce' }
-})
+test.use({ viewport: { width: 360, height: 400 }, contextOptions: { reducedMotion: 'reduce' } })
 
-test('a tab keeps its scroll position behind another tab and a page', async ({ app, page }) => {
+test('a tab keeps its scroll position behind another tab and a page', async ({
+  app, page, server
+}) => {
+  for (const index of [1, 2, 3, 4, 5, 6]) await addSeries(server, `Series ${index}`)
   await app.open({ path: paths.schedules })
-  const scheduleSwitch = page.getByRole('switch').nth(3)
+  const scheduleSwitch = page.getByRole('switch').nth(5)
   await scheduleSwitch.waitFor()
   await expect(scheduleSwitch).not.toBeInViewport()
   await scheduleSwitch.scrollIntoViewIfNeeded()
   const initialBounds = await scheduleSwitch.boundingBox()
 
   await app.openTab('Remote')
-  await page.getByRole('button', { name: 'Settings', exact: true }).click()
+  await pressButton(page, 'Settings')
   await app.pressBack()
   await app.openTab('Schedules')
 
@@ -25,12 +26,12 @@ test('a tab keeps its scroll position behind another tab and a page', async ({ a
 
 test('a page keeps its scroll position behind another page', async ({ app, page }) => {
   await app.open({ path: paths.settings })
-  const addMappingButton = page.getByRole('button', { name: 'Add mapping' })
+  const addMappingButton = getButton(page, 'Add mapping')
   await addMappingButton.waitFor()
   await expect(addMappingButton).not.toBeInViewport()
 
   await addMappingButton.click()
-  await page.getByRole('button', { name: 'Go back' }).click()
+  await pressButton(page, 'Go back')
 
   await expect(addMappingButton).toBeInViewport()
 })

@@ -1,5 +1,6 @@
 import { AIRCHECK_LOGIN } from '#dev/logins.js'
 import { fillConnection } from '#test/fixtures/connection-form.js'
+import { pressButton } from '#test/fixtures/locators.js'
 import { expect, test } from '#test/fixtures/test.js'
 import { findClosedPort } from '#test/helpers/closed-port.js'
 
@@ -7,14 +8,14 @@ test.beforeEach(({ app }) => app.open({ isFirstLaunch: true }))
 
 async function testConnection (page, connection) {
   await fillConnection(page, connection)
-  await page.getByRole('button', { name: 'Test' }).click()
+  await pressButton(page, 'Test')
 }
 
 function listStoredKeys (page) {
   return page.evaluate(() => window.standIns.keyValueStorage.getAllKeys())
 }
 
-test('acceptance 1: an unreachable host shows the error and saves nothing', async ({ page }) => {
+test('acceptance 1: an unreachable host gives an error and is not saved', async ({ app, page }) => {
   const port = await findClosedPort()
   const initialKeys = await listStoredKeys(page)
 
@@ -23,6 +24,8 @@ test('acceptance 1: an unreachable host shows the error and saves nothing', asyn
   await expect(page.getByRole('alert')).toContainText(`Server not reachable at 127.0.0.1:${port}`)
   await expect(page.getByRole('textbox', { name: 'Host' })).toHaveValue('127.0.0.1')
   expect(await listStoredKeys(page)).toEqual(initialKeys)
+  await app.restart()
+  await expect(page.getByRole('heading', { name: 'You need' })).toBeVisible()
 })
 
 test('a server that answers is saved with its login', async ({ app, page, server }) => {
@@ -30,10 +33,9 @@ test('a server that answers is saved with its login', async ({ app, page, server
   await expect(page.getByRole('tab', { name: 'Recordings', selected: true })).toBeVisible()
 
   await app.restart()
-  const responsePromise = page.waitForResponse(/\/api\/v1\/schedules/)
   await app.openTab('Schedules')
 
-  expect((await responsePromise).status()).toBe(200)
+  await expect(page.getByText('No schedules yet')).toBeVisible()
 })
 
 test('a pasted URL connects like the clean host and port', async ({ page, server }) => {

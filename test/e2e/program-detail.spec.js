@@ -4,10 +4,10 @@ import { promisify } from 'node:util'
 import { addMinutes, addSeconds } from 'date-fns'
 
 import { paths } from '#app/navigation/paths.js'
+import { getButton, getRow, pressButton } from '#test/fixtures/locators.js'
 import { expect, test } from '#test/fixtures/test.js'
 
-const pressButton = (page, name) => page.getByRole('button', { name }).click()
-const findText = (page, text) => page.getByRole('main').getByText(text, { exact: true })
+const getText = (page, text) => page.getByRole('main').getByText(text, { exact: true })
 
 async function addProgram (server, fields) {
   const start = addMinutes(new Date(), 20)
@@ -29,19 +29,19 @@ test('acceptance 8: a new series has a dot in Guide and a row in Schedules', asy
   await programButton.click()
 
   await pressButton(page, 'Record series')
-  await expect(findText(page, 'Will be recorded')).toBeVisible()
+  await expect(getText(page, 'Will be recorded')).toBeVisible()
 
   await pressButton(page, 'Go back')
   await expect(programButton.getByRole('img', { name: 'Scheduled' })).toBeVisible()
   await app.openTab('Schedules')
-  await expect(page.getByRole('button', { name: /^Glass Valley Series/ })).toBeVisible()
+  await expect(getRow(page, /^Glass Valley Series/)).toBeVisible()
 })
 
 test('a series created in the app yields playable files', async ({ page, app, server }) => {
   const { id } = await addProgram(server)
   await app.open({ path: paths.program(id) })
   await pressButton(page, 'Record series')
-  await pressButton(page, 'Will be recorded')
+  await getRow(page, 'Will be recorded').click()
   await page.getByRole('textbox', { name: 'End late' }).fill('0')
   await pressButton(page, 'Save')
   await expect.poll(server.client.listSchedules).toMatchObject([{ postMin: 0 }])
@@ -67,7 +67,7 @@ test('a cancelled episode can be restored', async ({ page, app, server }) => {
   await expect.poll(server.client.listUpcomingRecordings).toMatchObject([{ status: 'cancelled' }])
   await pressButton(page, 'Restore this episode')
 
-  await expect(findText(page, 'Will be recorded')).toBeVisible()
+  await expect(getText(page, 'Will be recorded')).toBeVisible()
 })
 
 test('Custom… opens the editor with the program filled in', async ({ page, app, server }) => {
@@ -84,28 +84,28 @@ test('Custom… opens the editor with the program filled in', async ({ page, app
 test('opens offline from the saved guide, with recording off', async ({ page, app, server }) => {
   await addProgram(server)
   await app.open({ path: paths.guide })
-  await page.getByRole('button', { name: 'Glass Valley' }).waitFor()
+  await getRow(page, 'Glass Valley').waitFor()
   server.faults.droppedConnection = true
   await app.restart()
 
-  await pressButton(page, 'Glass Valley')
+  await getRow(page, 'Glass Valley').click()
 
   await expect(page.getByRole('heading', { name: 'Glass Valley' })).toBeVisible()
-  await expect(page.getByRole('button', { name: 'Record once' })).toBeDisabled()
+  await expect(getButton(page, 'Record once')).toBeDisabled()
 })
 
 test.describe('when Record once needs the only tuner', () => {
   test.use({ tunerCount: 1 })
 
-  async function giveUp (page, title) {
+  async function cancelAiring (page, title) {
     await page.getByRole('dialog').getByRole('radio', { name: title }).click()
-    await pressButton(page, 'Give up')
+    await pressButton(page, 'Do not record')
   }
 
   test.beforeEach(async ({ page, app, server }) => {
-    const rival = await addProgram(server, { title: 'Regatta', channelKey: 'arena' })
+    const otherProgram = await addProgram(server, { title: 'Regatta', channelKey: 'arena' })
     await server.client.createSchedule({
-      schedule: { name: 'Regatta', type: 'once', programId: rival.id, priority: 'high' }
+      schedule: { name: 'Regatta', type: 'once', programId: otherProgram.id, priority: 'high' }
     })
     const { id } = await addProgram(server)
     await app.open({ path: paths.program(id) })
@@ -113,18 +113,18 @@ test.describe('when Record once needs the only tuner', () => {
   })
 
   test('giving up the other program records this one', async ({ page }) => {
-    await giveUp(page, 'Regatta')
+    await cancelAiring(page, 'Regatta')
 
-    await expect(findText(page, 'Will be recorded')).toBeVisible()
+    await expect(getText(page, 'Will be recorded')).toBeVisible()
   })
 
   test('a postponed conflict can be resolved from the page', async ({ page }) => {
     await pressButton(page, 'Later')
-    await expect(findText(page, 'Overlaps Regatta.')).toBeVisible()
+    await expect(getText(page, 'Overlaps Regatta.')).toBeVisible()
 
     await pressButton(page, 'Resolve conflict')
-    await giveUp(page, 'Regatta')
+    await cancelAiring(page, 'Regatta')
 
-    await expect(findText(page, 'Will be recorded')).toBeVisible()
+    await expect(getText(page, 'Will be recorded')).toBeVisible()
   })
 })

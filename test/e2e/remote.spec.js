@@ -1,6 +1,7 @@
 import { paths } from '#app/navigation/paths.js'
 import { KODI_LOGIN } from '#dev/logins.js'
-import { getButton } from '#test/fixtures/locators.js'
+import { fillConnection } from '#test/fixtures/connection-form.js'
+import { getButton, pressButton } from '#test/fixtures/locators.js'
 import { expect, test } from '#test/fixtures/test.js'
 
 const PLAYBACK = { file: 'smb://nas/tv/a.ts', positionSec: 600, durationSec: 3600, isPaused: true }
@@ -17,7 +18,9 @@ test('three quick taps of +30 s at 10:00 show 11:30', async ({ page, app, kodi }
 test('dragging the seek bar seeks once, to where it is released', async ({ page, app, kodi }) => {
   kodi.startPlayback(PLAYBACK)
   await app.open({ path: paths.remote })
-  const { x, y, width, height } = await page.getByRole('slider').boundingBox()
+  const slider = page.getByRole('slider')
+  await expect(slider).toHaveAttribute('aria-valuetext', '10:00 of 1:00:00')
+  const { x, y, width, height } = await slider.boundingBox()
 
   await page.mouse.move(x + width / 4, y + height / 2)
   await page.mouse.down()
@@ -54,14 +57,12 @@ test('a media center added from the remote is tested, saved and connected', asyn
   page, app, kodi
 }) => {
   await app.open({ path: paths.remote, mediaCenterCount: 0 })
-  await getButton(page, 'Add media center').click()
-  await page.getByLabel('Host').fill(` HTTP://${kodi.host}:${kodi.port}/ `)
-  await page.getByLabel('Username').fill(KODI_LOGIN.username)
-  await page.getByLabel('Password (optional)').fill(KODI_LOGIN.password)
+  await pressButton(page, 'Add media center')
+  await fillConnection(page, { host: ` HTTP://${kodi.host}:${kodi.port}/ `, ...KODI_LOGIN })
 
-  await getButton(page, 'Test').click()
+  await pressButton(page, 'Test')
   await expect(page.getByRole('main')).toContainText('Connected to Kodi 20.1')
-  await getButton(page, 'Save').click()
+  await pressButton(page, 'Save')
 
   await expect(page.getByRole('main')).toContainText('Nothing playing')
 })

@@ -1,6 +1,7 @@
 import { subDays } from 'date-fns'
 
 import { paths } from '#app/navigation/paths.js'
+import { getButton, getRow, pressButton } from '#test/fixtures/locators.js'
 import { addSeries, addSimultaneousPrograms, enterWindowTime } from '#test/fixtures/schedules.js'
 import { expect, test } from '#test/fixtures/test.js'
 
@@ -8,10 +9,6 @@ async function fillFields (page, valuesByLabel) {
   for (const [name, value] of Object.entries(valuesByLabel)) {
     await page.getByRole('textbox', { name }).fill(value)
   }
-}
-
-function pressSave (page) {
-  return page.getByRole('button', { name: 'Save', exact: true }).click()
 }
 
 test('acceptance 7: preMin 90 gives an inline error and no request', async ({ page, app }) => {
@@ -23,7 +20,7 @@ test('acceptance 7: preMin 90 gives an inline error and no request', async ({ pa
   await app.open({ path: paths.newSchedule })
 
   await fillFields(page, { Name: 'Late football', Title: 'Cup', 'Start early': '90' })
-  await pressSave(page)
+  await pressButton(page, 'Save')
 
   await expect(page.getByRole('alert')).toContainText('Enter 0 to 60 minutes')
   expect(savedBodies).toEqual([])
@@ -39,11 +36,10 @@ test('every field reaches the server', async ({ page, app, server }) => {
   for (const name of ['Monday', 'Sunday']) await page.getByRole('checkbox', { name }).click()
   await enterWindowTime(page, { label: 'From', time: '22:00' })
   await enterWindowTime(page, { label: 'Until', time: '01:30' })
-  await expect(page.getByText('+1 day')).toBeVisible()
   for (const name of ['Exact', 'Latest', 'High']) await page.getByRole('radio', { name }).click()
   await fillFields(page, { 'Keep the latest': '3' })
   for (const name of ['Skip repeats', 'Active']) await page.getByRole('switch', { name }).click()
-  await pressSave(page)
+  await pressButton(page, 'Save')
 
   await expect(page.getByText('Schedule saved')).toBeVisible()
   expect(await server.client.listSchedules()).toMatchObject([{
@@ -65,6 +61,14 @@ test('every field reaches the server', async ({ page, app, server }) => {
   }])
 })
 
+test('a window that crosses midnight shows "+1 day"', async ({ page, app }) => {
+  await app.open({ path: paths.newSchedule })
+
+  await enterWindowTime(page, { label: 'From', time: '23:30' })
+
+  await expect(page.getByText('+1 day')).toBeVisible()
+})
+
 test('the clock face sets a start time and a window of an hour', async ({ page, app }) => {
   await app.open({ path: paths.newSchedule })
   await page.getByRole('button', { name: 'From:' }).click()
@@ -73,7 +77,7 @@ test('the clock face sets a start time and a window of an hour', async ({ page, 
   for (const number of ['21', '15']) {
     await page.getByRole('dialog').getByText(number, { exact: true }).last().click({ force: true })
   }
-  await page.getByRole('button', { name: 'Set', exact: true }).click()
+  await pressButton(page, 'Set')
 
   await expect(page.getByRole('button', { name: 'From: 21:15' })).toBeVisible()
   await expect(page.getByRole('button', { name: 'Until: 22:15' })).toBeVisible()
@@ -85,10 +89,10 @@ test('a 12-hour clock face tells noon from midnight', async ({ page, app }) => {
 
   for (const [hour, period] of [['12', 'PM'], ['12', 'AM'], ['9', 'AM'], ['3', 'PM']]) {
     await page.getByRole('button', { name: 'From:' }).click()
-    await sheet.getByRole('button', { name: 'Set' }).click({ trial: true })
+    await getButton(sheet, 'Set').click({ trial: true })
     await sheet.getByText(period, { exact: true }).click({ force: true })
     await sheet.getByText(hour, { exact: true }).click({ force: true })
-    await sheet.getByRole('button', { name: 'Set' }).click()
+    await pressButton(sheet, 'Set')
 
     await expect(page.getByRole('button', { name: 'From:' })).toHaveText(`${hour}:00 ${period}`)
   }
@@ -110,9 +114,9 @@ test('an error at the days scrolls into view', async ({ page, app, server }) => 
   const schedule = await addSeries(server, 'Chess Open', { type: 'custom', days: [1] })
   await app.open({ path: paths.schedule(schedule.id) })
   await page.getByRole('checkbox', { name: 'Monday' }).click()
-  await page.getByRole('button', { name: 'Delete schedule' }).scrollIntoViewIfNeeded()
+  await getButton(page, 'Delete schedule').scrollIntoViewIfNeeded()
 
-  await pressSave(page)
+  await pressButton(page, 'Save')
 
   await expect(page.getByText('Choose at least one day')).toBeInViewport()
 })
@@ -122,7 +126,7 @@ test('a field error from the server appears at its field', async ({ page, app, s
   await app.open({ path: paths.newSchedule })
 
   await fillFields(page, { Name: 'Late football', Title: 'Cup' })
-  await pressSave(page)
+  await pressButton(page, 'Save')
 
   await expect(page.getByRole('alert')).toContainText('This name is already in use')
   await expect(page.getByRole('textbox', { name: 'Name' })).toBeFocused()
@@ -134,10 +138,10 @@ test('an edit on another device is reported, and both survive', async ({ page, a
   await fillFields(page, { Name: 'Renamed here' })
   await server.client.updateSchedule({ schedule, changes: { postMin: 30 } })
 
-  await pressSave(page)
+  await pressButton(page, 'Save')
   await expect(page.getByText('Your edits are kept')).toBeVisible()
   await expect(page.getByRole('textbox', { name: 'End late' })).toHaveValue('30')
-  await pressSave(page)
+  await pressButton(page, 'Save')
 
   await expect(page.getByText('Schedule saved')).toBeVisible()
   expect(await server.client.listSchedules()).toMatchObject([{ name: 'Renamed here', postMin: 30 }])
@@ -149,9 +153,9 @@ test('edits survive a deletion on another device', async ({ page, app, server })
   await fillFields(page, { Name: 'Renamed here' })
   await server.client.deleteSchedule({ scheduleId: schedule.id })
 
-  await pressSave(page)
+  await pressButton(page, 'Save')
   await expect(page.getByText('Deleted on another device')).toBeVisible()
-  await pressSave(page)
+  await pressButton(page, 'Save')
 
   await expect(page.getByText('Schedule saved')).toBeVisible()
   expect(await server.client.listSchedules())
@@ -164,13 +168,13 @@ test('a keep policy deletes recordings only after a question', async ({ page, ap
   await app.open({ path: paths.schedule(schedule.id) })
   await page.getByRole('radio', { name: 'Days' }).click()
 
-  await pressSave(page)
+  await pressButton(page, 'Save')
   await expect(page.getByRole('dialog')).toContainText('deletes 1 recording')
-  await page.getByRole('button', { name: 'Cancel' }).click()
+  await pressButton(page, 'Cancel')
   expect(await server.client.listRecordings()).toHaveLength(1)
 
-  await pressSave(page)
-  await page.getByRole('button', { name: 'Save and delete' }).click()
+  await pressButton(page, 'Save')
+  await pressButton(page, 'Save and delete')
   await expect(page.getByText('Schedule saved')).toBeVisible()
   expect(await server.client.listRecordings()).toEqual([])
 })
@@ -178,11 +182,11 @@ test('a keep policy deletes recordings only after a question', async ({ page, ap
 test('deleting an edited schedule returns to the list', async ({ page, app, server }) => {
   await addSeries(server, 'Chess Open')
   await app.open({ path: paths.schedules })
-  await page.getByRole('button', { name: 'Chess Open' }).click()
+  await getRow(page, 'Chess Open').click()
   await fillFields(page, { Name: 'Unsaved' })
 
-  await page.getByRole('button', { name: 'Delete schedule' }).click()
-  await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click()
+  await pressButton(page, 'Delete schedule')
+  await pressButton(page.getByRole('dialog'), 'Delete')
 
   await expect(page.getByRole('heading', { name: 'No schedules yet' })).toBeVisible()
 })

@@ -1,4 +1,5 @@
 import { paths } from '#app/navigation/paths.js'
+import { getButton, getRow, pressButton } from '#test/fixtures/locators.js'
 import { addSeries, addSimultaneousPrograms, dragRowLeft } from '#test/fixtures/schedules.js'
 import { expect, test } from '#test/fixtures/test.js'
 
@@ -10,11 +11,11 @@ async function getStatusesByTitle (server) {
 }
 
 async function saveNewSchedule (page, { title, priority }) {
-  await page.getByRole('button', { name: 'New schedule' }).click()
+  await pressButton(page, 'New schedule')
   await page.getByRole('textbox', { name: 'Name' }).fill(title)
   await page.getByRole('textbox', { name: 'Title' }).fill(title)
   await page.getByRole('radio', { name: priority }).click()
-  await page.getByRole('button', { name: 'Save' }).click()
+  await pressButton(page, 'Save')
 }
 
 test('acceptance 11: offline, the saved list shows and + is off', async ({ page, app, server }) => {
@@ -28,7 +29,7 @@ test('acceptance 11: offline, the saved list shows and + is off', async ({ page,
 
   await expect(page.getByRole('main').getByText('Showing saved data')).toBeVisible()
   await expect(page.getByText('Chess Open')).toBeVisible()
-  await expect(page.getByRole('button', { name: 'New schedule' })).toBeDisabled()
+  await expect(getButton(page, 'New schedule')).toBeDisabled()
   await expect(page.getByRole('switch', { name: 'Chess Open active' })).toBeDisabled()
 })
 
@@ -39,16 +40,16 @@ test('the toggle pauses a schedule', async ({ page, app, server }) => {
   await page.getByRole('switch', { name: 'Chess Open active' }).click()
 
   await expect(page.getByText('Paused')).toBeVisible()
-  expect(await server.client.listSchedules()).toMatchObject([{ isActive: false }])
+  await expect.poll(server.client.listSchedules).toMatchObject([{ isActive: false }])
 })
 
 test('a swipe deletes a schedule after confirmation', async ({ page, app, server }) => {
   await addSeries(server, 'Chess Open')
   await app.open({ path: paths.schedules })
 
-  await dragRowLeft(page, page.getByRole('button', { name: 'Chess Open' }))
+  await dragRowLeft(page, getRow(page, 'Chess Open'))
   await page.mouse.up()
-  await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click()
+  await pressButton(page.getByRole('dialog'), 'Delete')
 
   await expect(page.getByText('No schedules yet')).toBeVisible()
   expect(await server.client.listSchedules()).toEqual([])
@@ -57,10 +58,10 @@ test('a swipe deletes a schedule after confirmation', async ({ page, app, server
 test('a row opens its schedule after a swipe was cancelled', async ({ page, app, server }) => {
   await addSeries(server, 'Chess Open')
   await app.open({ path: paths.schedules })
-  const row = page.getByRole('button', { name: 'Chess Open' })
+  const row = getRow(page, 'Chess Open')
   await dragRowLeft(page, row)
   await page.mouse.up()
-  await page.getByRole('button', { name: 'Cancel' }).click()
+  await pressButton(page, 'Cancel')
   await expect(page.getByRole('switch', { name: 'Chess Open active' })).toBeEnabled()
 
   await row.click()
@@ -75,7 +76,7 @@ test('a save without a tuner can give up the other program', async ({ page, app,
 
   await saveNewSchedule(page, { title: 'Opera Gala', priority: 'Normal' })
   await page.getByRole('radio', { name: 'Chess Open' }).click()
-  await page.getByRole('button', { name: 'Give up' }).click()
+  await pressButton(page, 'Do not record')
 
   await expect(page.getByText('Schedule saved')).toBeVisible()
   expect(await getStatusesByTitle(server))
@@ -89,9 +90,9 @@ test('a save that takes a tuner names the displaced program', async ({ page, app
 
   await saveNewSchedule(page, { title: 'Opera Gala', priority: 'High' })
   await expect(page.getByRole('radio', { name: 'Chess Open' })).toBeChecked()
-  await page.getByRole('button', { name: 'Later' }).click()
+  await pressButton(page, 'Later')
 
-  await expect(page.getByRole('button', { name: 'Chess Open' })).toContainText('No tuner free')
+  await expect(getRow(page, 'Chess Open')).toContainText('No tuner free')
 })
 
 test('an unrelated save does not ask about an earlier conflict', async ({ page, app, server }) => {
@@ -105,17 +106,24 @@ test('an unrelated save does not ask about an earlier conflict', async ({ page, 
   await expect(page.getByText('Schedule saved')).toBeVisible()
 })
 
-test('Upcoming explains a conflict and resolves it', async ({ page, app, server }) => {
-  await addSimultaneousPrograms(server, ['Chess Open', 'Opera Gala'])
-  await addSeries(server, 'Chess Open')
-  await addSeries(server, 'Opera Gala')
-  await app.open({ path: paths.schedules })
+test.describe('a conflict in Upcoming', () => {
+  test.beforeEach(async ({ page, app, server }) => {
+    await addSimultaneousPrograms(server, ['Chess Open', 'Opera Gala'])
+    await addSeries(server, 'Chess Open')
+    await addSeries(server, 'Opera Gala')
+    await app.open({ path: paths.schedules })
+    await page.getByRole('radio', { name: 'Upcoming' }).click()
+  })
 
-  await page.getByRole('radio', { name: 'Upcoming' }).click()
-  await expect(page.getByText('Overlaps Chess Open.')).toBeVisible()
-  await page.getByRole('button', { name: 'Resolve' }).click()
-  await page.getByRole('radio', { name: 'Chess Open' }).click()
-  await page.getByRole('button', { name: 'Give up' }).click()
+  test('names the program that holds the tuner', async ({ page }) => {
+    await expect(page.getByText('Overlaps Chess Open.')).toBeVisible()
+  })
 
-  await expect(page.getByRole('button', { name: 'Opera Gala' })).toContainText('Will be recorded')
+  test('is resolved by giving up that program', async ({ page }) => {
+    await pressButton(page, 'Resolve')
+    await page.getByRole('radio', { name: 'Chess Open' }).click()
+    await pressButton(page, 'Do not record')
+
+    await expect(getRow(page, 'Opera Gala')).toContainText('Will be recorded')
+  })
 })

@@ -1,19 +1,30 @@
 import { addDays, set } from 'date-fns'
 
 import { paths } from '#app/navigation/paths.js'
+import { installMiddayClock } from '#test/fixtures/clock.js'
+import { getRow, pressButton } from '#test/fixtures/locators.js'
 import { expect, test } from '#test/fixtures/test.js'
 
-test('finds a title without its accents and opens it', async ({ page, app, server }) => {
-  const start = set(addDays(new Date(), 1), { hours: 15, minutes: 0, seconds: 0 })
-  await server.addPrograms([{ title: 'Zoë in Málaga', description: 'A week by the sea.', start }])
-  await app.open({ path: paths.guide })
-  await page.getByRole('button', { name: 'Search', exact: true }).click()
+test.describe('a search without the accents of a title', () => {
+  test.beforeEach(async ({ page, app, server }) => {
+    const now = await installMiddayClock(page)
+    const start = set(addDays(now, 1), { hours: 15, minutes: 0 })
+    await server.addPrograms([{ title: 'Zoë in Málaga', description: 'A week away.', start }])
+    await app.open({ path: paths.guide })
+    await pressButton(page, 'Search')
+    await page.getByRole('textbox').fill('malaga')
+  })
 
-  await page.getByRole('textbox').fill('malaga')
+  test('lists the program with its day, channel and time', async ({ page }) => {
+    await expect(page.getByRole('heading', { name: 'Tomorrow' })).toBeVisible()
+    await expect(getRow(page, /^Zoë in Málaga North One.*15:00/)).toBeVisible()
+  })
 
-  await expect(page.getByRole('heading', { name: 'Tomorrow' })).toBeVisible()
-  await page.getByRole('button', { name: /^Zoë in Málaga North One.*15:00/ }).click()
-  await expect(page.getByText('A week by the sea.')).toBeVisible()
+  test('leads to Program Detail', async ({ page }) => {
+    await getRow(page, 'Zoë in Málaga').click()
+
+    await expect(page.getByText('A week away.')).toBeVisible()
+  })
 })
 
 test('"Record titles with" opens a prefilled editor', async ({ page, app, server }) => {
@@ -22,7 +33,7 @@ test('"Record titles with" opens a prefilled editor', async ({ page, app, server
   await expect(page.getByText('No matching programs')).toBeVisible()
 
   await page.getByRole('button', { name: 'Record titles with “zeppelin”' }).click()
-  await page.getByRole('button', { name: 'Save' }).click()
+  await pressButton(page, 'Save')
 
   await expect.poll(server.client.listSchedules)
     .toMatchObject([{ titleRule: 'zeppelin', titleMatch: 'contains', channelId: null }])

@@ -1,4 +1,5 @@
 import { paths } from '#app/navigation/paths.js'
+import { pressButton } from '#test/fixtures/locators.js'
 import { expect, test } from '#test/fixtures/test.js'
 
 test('an update shows the program count of the new guide', async ({ app, page, tuner }) => {
@@ -7,7 +8,7 @@ test('an update shows the program count of the new guide', async ({ app, page, t
   const initialText = await programCount.textContent()
   tuner.programs = tuner.programs.filter((program, index) => index % 2 === 0)
 
-  await page.getByRole('button', { name: 'Update guide now' }).click()
+  await pressButton(page, 'Update guide now')
 
   await expect(page.getByText('Guide updated')).toBeVisible()
   await expect(programCount).not.toHaveText(initialText)
@@ -17,7 +18,7 @@ test('a failed update shows its cause', async ({ app, page, tuner }) => {
   await app.open({ path: paths.serverStatus })
   tuner.programs = []
 
-  await page.getByRole('button', { name: 'Update guide now' }).click()
+  await pressButton(page, 'Update guide now')
 
   await expect(page.getByRole('alert')).toContainText('It has no programs')
 })

@@ -1,29 +1,28 @@
 import { paths } from '#app/navigation/paths.js'
 import { fillConnection } from '#test/fixtures/connection-form.js'
+import { getButton, getRow, pressButton } from '#test/fixtures/locators.js'
 import { expect, test } from '#test/fixtures/test.js'
 import { findClosedPort } from '#test/helpers/closed-port.js'
-
-const getButton = (page, name) => page.getByRole('button', { name })
 
 test.beforeEach(({ app }) => app.open({ path: paths.settings, serverKinds: ['aircheck'] }))
 
 async function addServer (page, fields) {
-  await getButton(page, 'Add server').click()
+  await pressButton(page, 'Add server')
   await fillConnection(page, fields)
-  await getButton(page, 'Save').click()
+  await pressButton(page, 'Save')
 }
 
 async function deleteServer (page, name) {
-  await getButton(page, name).click()
-  await getButton(page, 'Delete server').click()
-  await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click()
+  await getRow(page, name).click()
+  await pressButton(page, 'Delete server')
+  await pressButton(page.getByRole('dialog'), 'Delete')
 }
 
 test('Test names the kind of server that answers', async ({ page, argus }) => {
-  await getButton(page, 'Add server').click()
+  await pressButton(page, 'Add server')
   await fillConnection(page, { host: argus.host, port: argus.port })
 
-  await getButton(page, 'Test').click()
+  await pressButton(page, 'Test')
 
   await expect(page.getByRole('status')).toContainText('Connected to ARGUS TV')
 })
@@ -31,24 +30,24 @@ test('Test names the kind of server that answers', async ({ page, argus }) => {
 test('an added server becomes the only active one', async ({ page, argus }) => {
   await addServer(page, { name: 'Attic', host: argus.host, port: argus.port })
 
-  await expect(getButton(page, 'Attic')).toContainText('Active')
-  await expect(getButton(page, 'Home server')).not.toContainText('Active')
+  await expect(getRow(page, 'Attic')).toContainText('Active')
+  await expect(getRow(page, 'Home server')).not.toContainText('Active')
 })
 
 test('a changed address shows the other server', async ({ app, page, server, argus }) => {
   await server.addRecording({ title: 'Home Movie' })
   await app.pressBack()
-  await getButton(page, 'Home Movie').waitFor()
-  await getButton(page, 'Settings').click()
-  await getButton(page, 'Home server').click()
+  await getRow(page, 'Home Movie').waitFor()
+  await pressButton(page, 'Settings')
+  await getRow(page, 'Home server').click()
 
   await fillConnection(page, { port: argus.port })
-  await getButton(page, 'Save').click()
-  await expect(getButton(page, 'Home server')).toContainText('ARGUS TV')
+  await pressButton(page, 'Save')
+  await expect(getRow(page, 'Home server')).toContainText('ARGUS TV')
   await app.pressBack()
 
   await expect(getButton(page, 'Sort: Newest')).toBeVisible()
-  await expect(getButton(page, 'Home Movie')).toBeHidden()
+  await expect(getRow(page, 'Home Movie')).toBeHidden()
 })
 
 test('a new server that does not answer is not saved', async ({ app, page }) => {
@@ -57,29 +56,29 @@ test('a new server that does not answer is not saved', async ({ app, page }) => 
 
   await app.restart()
 
-  await expect(getButton(page, 'Home server')).toBeVisible()
-  await expect(getButton(page, 'Attic')).toBeHidden()
+  await expect(getRow(page, 'Home server')).toBeVisible()
+  await expect(getRow(page, 'Attic')).toBeHidden()
 })
 
 test('a server can be renamed while it is unreachable', async ({ page, server }) => {
   server.faults.droppedConnection = true
-  await getButton(page, 'Home server').click()
+  await getRow(page, 'Home server').click()
 
   await fillConnection(page, { name: 'Basement' })
-  await getButton(page, 'Save').click()
+  await pressButton(page, 'Save')
 
   await expect(getButton(page, 'Basement')).toContainText('Active')
 })
 
 test('the streaming option survives a restart', async ({ app, page }) => {
   const streamingSwitch = page.getByRole('switch', { name: 'Stream from the server' })
-  await getButton(page, 'Home server').click()
+  await getRow(page, 'Home server').click()
   await streamingSwitch.click()
-  await getButton(page, 'Save').click()
-  await expect(page.getByText('Saved Home server')).toBeVisible()
+  await pressButton(page, 'Save')
+  await expect(page.getByText('Server saved')).toBeVisible()
 
   await app.restart()
-  await getButton(page, 'Home server').click()
+  await getRow(page, 'Home server').click()
 
   await expect(streamingSwitch).toBeChecked()
 })
@@ -89,7 +88,7 @@ test('deleting the active server activates another', async ({ page, argus }) => 
 
   await deleteServer(page, 'Attic')
 
-  await expect(getButton(page, 'Home server')).toContainText('Active')
+  await expect(getRow(page, 'Home server')).toContainText('Active')
 })
 
 test('deleting the last server returns to Onboarding', async ({ page }) => {
@@ -99,21 +98,21 @@ test('deleting the last server returns to Onboarding', async ({ page }) => {
 })
 
 test('"Keep editing" keeps the typed text', async ({ page }) => {
-  await getButton(page, 'Add server').click()
+  await pressButton(page, 'Add server')
   await fillConnection(page, { name: 'Attic' })
 
-  await getButton(page, 'Go back').click()
-  await getButton(page, 'Keep editing').click()
+  await pressButton(page, 'Go back')
+  await pressButton(page, 'Keep editing')
 
   await expect(page.getByLabel('Name', { exact: true })).toHaveValue('Attic')
 })
 
 test('"Discard" leaves the saved server unchanged', async ({ page }) => {
-  await getButton(page, 'Home server').click()
+  await getRow(page, 'Home server').click()
   await fillConnection(page, { name: 'Attic' })
 
-  await getButton(page, 'Go back').click()
-  await getButton(page, 'Discard').click()
+  await pressButton(page, 'Go back')
+  await pressButton(page, 'Discard')
 
-  await expect(getButton(page, 'Home server')).toBeVisible()
+  await expect(getRow(page, 'Home server')).toBeVisible()
 })
