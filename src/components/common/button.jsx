@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { useTheme } from 'react-native-paper'
 
 import { COMPACT_MAX_FONT_SCALE, spacing, TOUCH_TARGET_SIZE } from '#app/styles/metrics.js'
@@ -14,13 +14,15 @@ const VARIANT_COLORS = {
   text: { content: 'secondaryText' }
 }
 
-/** While `loading`, the button shows a spinner and ignores presses. */
+/** While `loading`, the button ignores presses and shows a spinner, without changing its size. */
 export function Button ({
   label, icon, variant = 'outlined', color, compact, loading, onPress, style, ...touchableProps
 }) {
   const { colors } = useTheme()
   const { background, border, content } = VARIANT_COLORS[variant]
   const contentColor = color ?? content
+  const spinner = <Spinner color={contentColor} />
+  const isLabelCovered = loading && !icon
   const colorStyle = {
     backgroundColor: colors[background] ?? 'transparent',
     borderColor: colors[border] ?? 'transparent'
@@ -35,16 +37,16 @@ export function Button ({
       style={[styles.button, compact && styles.compact, colorStyle, style]}
       {...touchableProps}
     >
-      {loading && <Spinner color={contentColor} />}
-      {!loading && icon && <Icon name={icon} size={18} color={contentColor} />}
+      {icon && (loading ? spinner : <Icon name={icon} size={18} color={contentColor} />)}
       <Text
         variant='button'
         color={contentColor}
         maxFontSizeMultiplier={compact ? COMPACT_MAX_FONT_SCALE : undefined}
-        style={styles.label}
+        style={[styles.label, isLabelCovered && styles.hidden]}
       >
         {label}
       </Text>
+      {isLabelCovered && <View style={styles.cover}>{spinner}</View>}
     </Touchable>
   )
 }
@@ -62,5 +64,7 @@ const styles = StyleSheet.create({
     borderWidth: 1
   },
   compact: { minHeight: TOUCH_TARGET_SIZE - 2 * spacing.xs, paddingHorizontal: spacing.md },
-  label: { flexShrink: 1, textAlign: 'center' }
+  label: { flexShrink: 1, textAlign: 'center' },
+  hidden: { opacity: 0 },
+  cover: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' }
 })
