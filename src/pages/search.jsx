@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react'
 import { StyleSheet } from 'react-native'
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
+import { useLocation } from 'react-router-native'
 
 import { EmptyState } from '#app/components/common/empty-state.jsx'
 import { IconButton } from '#app/components/common/icon-button.jsx'
@@ -13,9 +14,11 @@ const DEBOUNCE_DELAY_MS = 300
 const MIN_TEXT_LENGTH = 2
 const MAX_TEXT_LENGTH = 200
 
+/** Searches the guide, at first for `location.state.searchText` if there is one. */
 export function SearchPage () {
+  const { state } = useLocation()
   const inputRef = useRef(null)
-  const [inputText, setInputText] = useState('')
+  const [inputText, setInputText] = useState(state?.searchText.slice(0, MAX_TEXT_LENGTH) ?? '')
   const searchText = useDebouncedValue(inputText.trim(), DEBOUNCE_DELAY_MS)
   // The server counts code points, and one emoji is two code units.
   const canSearch = [...searchText].length >= MIN_TEXT_LENGTH

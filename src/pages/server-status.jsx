@@ -1,3 +1,4 @@
+import { DetailSkeleton } from '#app/components/common/detail-skeleton.jsx'
 import { PageScrollView } from '#app/components/common/page-scroll-view.jsx'
 import { QueryResult } from '#app/components/common/query-result.jsx'
 import { RefreshControl } from '#app/components/common/refresh-control.jsx'
@@ -27,7 +28,7 @@ export function ServerStatusPage () {
       title='Server status'
       footer={canRefreshGuide && guide && <GuideRefreshFooter guide={guide} />}
     >
-      <QueryResult query={statusQuery}>
+      <QueryResult query={statusQuery} skeleton={<DetailSkeleton />}>
         {({ diskUsage, tuners, tunerCount }) => (
           <PageScrollView refreshControl={refreshControl}>
             <TunersPanel tuners={tuners} tunerCount={tunerCount} />

@@ -52,7 +52,7 @@ test('detail', async ({ page, app, server, saveScreenshot }) => {
   await saveScreenshot('program-long-title')
   await pressFirstButton(page, 'Go back')
 
-  await openResult(page, { searchText: 'Deep Forest', name: 'Under the Snow' })
+  await openResult(page, { searchText: 'Deep Forest', name: /^Deep Forest/ })
   await saveScreenshot('program-detail')
   await pressFirstButton(page, 'Record series')
   await waitForText(page, 'Deep Forest · Series')

@@ -57,7 +57,7 @@ test('active recording', async ({ page, app, saveScreenshot }) => {
 
   await pressFirstButton(page, 'Stop recording')
   await saveScreenshot('recording-stop')
-  await pressFirstButton(page, 'Cancel')
+  await pressFirstButton(page, 'Keep recording')
 
   await pressFirstButton(page, 'Extend')
   await saveScreenshot('recording-extend')
@@ -109,6 +109,10 @@ test.describe('without demo data', () => {
     await app.open({ path: paths.recording(recording.id) })
     await page.getByText(failureReason).waitFor()
     await saveScreenshot('recording-failed')
+
+    await pressFirstButton(page, 'Find it in the guide')
+    await page.getByRole('button', { name: `Record titles with “${recording.title}”` }).waitFor()
+    await saveScreenshot('search-failed-recording')
   })
 
   test('recording that is not in the list', async ({ page, app, server, saveScreenshot }) => {

@@ -1,3 +1,6 @@
+import { StyleSheet } from 'react-native'
+
+import { spacing } from '#app/styles/metrics.js'
 import { Button } from './button.jsx'
 import { Dialog } from './dialog.jsx'
 import { InlineMessage } from './inline-message.jsx'
@@ -9,7 +12,7 @@ export function ConfirmDialog ({
 }) {
   const actions = (
     <>
-      <Button variant='text' label={cancelLabel} onPress={onDismiss} />
+      <Button variant='text' label={cancelLabel} onPress={onDismiss} style={styles.cancelButton} />
       <Button
         variant={destructive ? 'danger' : 'primary'}
         label={confirmLabel}
@@ -26,3 +29,7 @@ export function ConfirmDialog ({
     </Dialog>
   )
 }
+
+const styles = StyleSheet.create({
+  cancelButton: { paddingHorizontal: spacing.md }
+})

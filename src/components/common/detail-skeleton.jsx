@@ -4,7 +4,7 @@ import { spacing, THUMBNAIL_ASPECT_RATIO } from '#app/styles/metrics.js'
 import { DetailScrollView } from './detail-scroll-view.jsx'
 import { SkeletonBlock } from './skeleton-block.jsx'
 
-/** The placeholder for the page of a recording or program that is loading. */
+/** The placeholder for a detail page that is loading: a large picture, then text. */
 export function DetailSkeleton () {
   return (
     <DetailScrollView header={<SkeletonBlock style={styles.thumbnail} />}>

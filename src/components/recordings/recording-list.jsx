@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list'
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react'
+import { StyleSheet, View } from 'react-native'
 import { useNavigate } from 'react-router-native'
 
 import { Button } from '#app/components/common/button.jsx'
@@ -9,6 +10,7 @@ import { paths } from '#app/navigation/paths.js'
 import {
   filterRecordings, flattenGroups, groupRecordings, listRecordedChannels
 } from '#app/recordings/list-rows.js'
+import { spacing } from '#app/styles/metrics.js'
 import { ActiveNowPanel } from './active-now-panel.jsx'
 import { EpisodeRow } from './episode-row.jsx'
 import { GroupRow } from './group-row.jsx'
@@ -84,14 +86,20 @@ export function RecordingList ({ recordings, filterText, onClearFilterText, refr
         </>
       }
       ListEmptyComponent={
-        <EmptyState
-          icon='magnify'
-          title='No matching recordings'
-          message='Try fewer words or another channel.'
-        >
-          <Button label='Clear filters' onPress={clearFilters} />
-        </EmptyState>
+        <View style={styles.noMatch}>
+          <EmptyState
+            icon='magnify-close'
+            title='No matching recordings'
+            message='Try fewer words or another channel.'
+          >
+            <Button variant='primary' label='Clear filters' onPress={clearFilters} />
+          </EmptyState>
+        </View>
       }
     />
   )
 }
+
+const styles = StyleSheet.create({
+  noMatch: { paddingTop: spacing.xl }
+})

@@ -4,6 +4,7 @@ import { InlineMessage } from '#app/components/common/inline-message.jsx'
 import { Text } from '#app/components/common/text.jsx'
 import { Thumbnail } from '#app/components/common/thumbnail.jsx'
 import { PlayButtons } from '#app/components/playback/play-buttons.jsx'
+import { FindInGuideButton } from '#app/components/search/find-in-guide-button.jsx'
 import { formatDay } from '#app/formatting/days.js'
 import { formatLength } from '#app/formatting/durations.js'
 import { joinLabels } from '#app/formatting/labels.js'
@@ -28,6 +29,7 @@ export function RecordingOverview ({ recording }) {
         <Text variant='metadata'>{joinLabels(channelName, airTime, formatLength(recording))}</Text>
       </DetailHeading>
       <InlineMessage message={failureReason} severity={hasFailed ? 'error' : 'warning'} />
+      {hasFailed && <FindInGuideButton title={title} />}
       {!hasFailed && recording.filePath !== '' && <PlayButtons recording={recording} />}
       {Boolean(description) && <Text variant='secondary'>{description}</Text>}
       <RecordingDetailsSection recording={recording} />
