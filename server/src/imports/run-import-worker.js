@@ -3,8 +3,8 @@ import { Worker } from 'node:worker_threads'
 
 const IMPORT_TIMEOUT_MS = 60 * 60_000
 // A malformed guide that exhausts this heap ends the worker, and recordings continue.
-// A smaller young generation saves little memory and multiplies the garbage collections.
-const RESOURCE_LIMITS = { maxOldGenerationSizeMb: 512, maxYoungGenerationSizeMb: 48 }
+// A larger young generation needs fewer garbage collections, but raises the peak memory.
+const RESOURCE_LIMITS = { maxOldGenerationSizeMb: 512, maxYoungGenerationSizeMb: 24 }
 
 /**
  * @typedef {object} ImportResult
