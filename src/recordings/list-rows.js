@@ -1,4 +1,5 @@
 import { foldText } from '#app/formatting/fold-text.js'
+import { collapseWhitespace } from '#app/utils/collapse-whitespace.js'
 import { groupByKey } from '#app/utils/collections.js'
 
 /**
@@ -14,10 +15,11 @@ const titleCollator = new Intl.Collator(undefined, { numeric: true, sensitivity:
  * @param {{ channelId: string | null, text: string }} filter
  */
 export function filterRecordings (recordings, { channelId, text }) {
-  const query = foldText(text.trim())
+  const query = foldText(collapseWhitespace(text))
   return recordings.filter((recording) => {
     if (channelId !== null && recording.channelId !== channelId) return false
-    return !query || foldText(`${recording.title} ${recording.episodeTitle ?? ''}`).includes(query)
+    const titles = `${recording.title} ${recording.episodeTitle ?? ''}`
+    return !query || foldText(collapseWhitespace(titles)).includes(query)
   })
 }
 

@@ -2,6 +2,7 @@ import { format, getDay } from 'date-fns'
 
 import { getDeviceTimeZone } from '#app/api/device-time-zone.js'
 import { ALL_DAYS, truncateName } from '#app/api/schedule-limits.js'
+import { collapseWhitespace } from '#app/utils/collapse-whitespace.js'
 import { completeWindow } from './time-window.js'
 
 /** @typedef {import('#app/api/generated-types').components['schemas']} Schemas */
@@ -72,7 +73,7 @@ export function createCustomDraft (program) {
  * @param {string} text
  */
 export function createTitleSearchDraft (text) {
-  const titleRule = text.trim()
+  const titleRule = collapseWhitespace(text)
   return createDraft({ name: truncateName(`Titles with “${titleRule}”`).trim(), titleRule })
 }
 

@@ -1,3 +1,4 @@
+import { collapseWhitespace } from '#app/utils/collapse-whitespace.js'
 import { compareByStart } from './dates.js'
 import { getProgramId, toProgram } from './program-mapping.js'
 import { getProgram } from './programs.js'
@@ -10,8 +11,9 @@ const MAX_OTHER_AIRINGS = 10
 
 /** The server matches `query` against the beginnings of the words in a title. */
 export async function searchPrograms (connection, { query }) {
+  const body = { PartialTitle: collapseWhitespace(query) }
   const [titles, plan] = await Promise.all([
-    postJson(connection, 'Scheduler/GetTitlesByPartialTitle/Television', { PartialTitle: query }),
+    postJson(connection, 'Scheduler/GetTitlesByPartialTitle/Television', body),
     fetchPlan(connection)
   ])
   // Each title costs one request. The shortest titles are the closest to the query.

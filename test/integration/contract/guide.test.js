@@ -69,6 +69,15 @@ describeEachServer((server) => {
     expect(results).toContainEqual(program)
   })
 
+  test('ignores repeated spaces between the words of a query', async () => {
+    const entries = await server.client.listCurrentPrograms()
+    const { title } = entries.find(({ next }) => next?.title.includes(' ')).next
+
+    const results = await server.client.searchPrograms({ query: title.replace(' ', '  ') })
+
+    expect(results.map((program) => program.title)).toContain(title)
+  })
+
   test('finds nothing for a query of URL syntax', async () => {
     expect(await server.client.searchPrograms({ query: '100% a/b? #1' })).toEqual([])
   })

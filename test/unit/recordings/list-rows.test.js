@@ -15,6 +15,14 @@ describe('filterRecordings', () => {
   ])('filters by %s', (description, filter, expectedIds) => {
     expect(filterRecordings(recordings, filter).map(({ id }) => id)).toEqual(expectedIds)
   })
+
+  test('ignores repeated spaces between the words of the text', () => {
+    const recording = buildRecording({ title: 'Deep Forest' })
+
+    const matches = filterRecordings([recording], { channelId: null, text: 'deep  forest' })
+
+    expect(matches).toEqual([recording])
+  })
 })
 
 describe('groupRecordings', () => {

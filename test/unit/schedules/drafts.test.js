@@ -45,3 +45,7 @@ test('a title search draft matches the trimmed text on any channel', () => {
 
   expect(draft).toMatchObject({ titleRule: 'night', titleMatch: 'contains', channelId: null })
 })
+
+test('a draft from a search has single spaces between its words', () => {
+  expect(createTitleSearchDraft('metro  report').titleRule).toBe('metro report')
+})
