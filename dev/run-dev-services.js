@@ -1,6 +1,7 @@
 import concurrently from 'concurrently'
 
 import { seedDemoData } from './demo-data/seed.js'
+import { startLiveStreamReader } from './fake-kodi/live-stream-reader.js'
 import { listenOnLoopback, LOOPBACK_HOST } from './listen.js'
 import { AIRCHECK_LOGIN, KODI_LOGIN } from './logins.js'
 import { DEV_PORTS } from './ports.js'
@@ -20,6 +21,8 @@ export async function runDevServices () {
   console.log('Starting the server with demo data…')
   const stack = await startStack({ databaseName: 'aircheck_dev', ports: DEV_PORTS })
   await seedDemoData(stack.server)
+  startLiveStreamReader(stack.kodi)
+  startLiveStreamReader(stack.secondKodi)
   const controlApi = await listenOnLoopback(createControlApi(stack), { port: DEV_PORTS.controlApi })
 
   // concurrently handles the termination signals, and settles when both bundlers have exited.
