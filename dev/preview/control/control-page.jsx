@@ -56,5 +56,5 @@ const styles = StyleSheet.create({
   page: { flex: 1, flexDirection: 'row' },
   controls: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.lg, padding: spacing.xl },
   title: { width: '100%' },
-  column: { flexGrow: 1, flexBasis: 300, gap: spacing.lg }
+  column: { flexGrow: 1, flexBasis: 250, gap: spacing.lg }
 })

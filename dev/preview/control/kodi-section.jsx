@@ -27,5 +27,5 @@ export function KodiSection ({ values, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  versions: { width: 200 }
+  versions: { width: 160 }
 })
