@@ -9,8 +9,8 @@ import { listStoredChannels, replaceChannels } from './queries.js'
 const MAX_PLAYLIST_SIZE_MB = 32
 
 /** Replaces the channels with those of the playlist at `location`, in one transaction. */
-export async function importPlaylist ({ database, location, idleTimeoutMs }) {
-  const textChunks = readSource({ location, maxSizeMb: MAX_PLAYLIST_SIZE_MB, idleTimeoutMs })
+export async function importPlaylist ({ database, location }) {
+  const textChunks = readSource({ location, maxSizeMb: MAX_PLAYLIST_SIZE_MB })
   const { channels, guideUrl, skipped } = parsePlaylist(await text(textChunks))
 
   await runInTransaction(database, async (client) => {

@@ -16,14 +16,14 @@ const MAX_GUIDE_SIZE_MB = 2048
  * Replaces the programs with those of the XMLTV guide at `location`, in one transaction.
  * @throws {SourceError} When the guide is unusable. The previous programs stay.
  */
-export async function importGuide ({ database, location, timeZone, language, idleTimeoutMs }) {
+export async function importGuide ({ database, location, timeZone, language }) {
   if (!location) throw new SourceError('The playlist names no guide. Set GUIDE_URL on the server.')
 
   const channels = (await listStoredChannels(database)).filter(({ isHidden }) => !isHidden)
   if (channels.length === 0) throw new SourceError('There are no channels yet.')
 
   const skipReport = createSkipReport('guide')
-  const textChunks = readSource({ location, maxSizeMb: MAX_GUIDE_SIZE_MB, idleTimeoutMs })
+  const textChunks = readSource({ location, maxSizeMb: MAX_GUIDE_SIZE_MB })
   const programBatches = parseGuide(textChunks, { channels, timeZone, language, skipReport })
 
   return runInTransaction(database, async (client) => {

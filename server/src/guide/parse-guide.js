@@ -1,10 +1,10 @@
+import { millisecondsInMinute } from 'date-fns/constants'
+
 import { SourceError } from '#server/imports/source-error.js'
 import { createChannelMatcher } from './channel-matcher.js'
 import { readProgramDetails } from './program-details.js'
 import { parseXmltvElements } from './xmltv-elements.js'
 import { createTimeParser } from './xmltv-time.js'
-
-const MINUTE_MS = 60_000
 
 function findSkipReason ({ details, start, stop, usedStarts }) {
   if (!details) return 'Program without a title'
@@ -53,7 +53,7 @@ export async function * parseGuide (textChunks, { channels, timeZone, language, 
         continue
       }
       usedStarts.add(start)
-      const shiftMs = channel.guideShiftMin * MINUTE_MS
+      const shiftMs = channel.guideShiftMin * millisecondsInMinute
       programs.push({
         channelId: channel.id,
         start: start + shiftMs,

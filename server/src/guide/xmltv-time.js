@@ -1,8 +1,8 @@
 import { fromZonedTime } from 'date-fns-tz/fromZonedTime'
+import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants'
 
-const MINUTE_MS = 60_000
 // Every zone changes its offset at a multiple of 15 minutes of local time.
-const OFFSET_PERIOD_MS = 15 * MINUTE_MS
+const OFFSET_PERIOD_MS = 15 * millisecondsInMinute
 
 const TIME_PATTERN =
   /^((?:19|2\d)\d\d)(?:(\d\d)(?:(\d\d)(?:(\d\d)(?:(\d\d)(\d\d)?)?)?)?)?\s*([a-z+-].*)?$/i
@@ -19,10 +19,10 @@ const OFFSET_HOURS_BY_ZONE_NAME = new Map([
 
 function parseOffsetMs (zone) {
   const match = OFFSET_PATTERN.exec(zone)
-  if (!match) return (OFFSET_HOURS_BY_ZONE_NAME.get(zone.toUpperCase()) ?? NaN) * 60 * MINUTE_MS
+  if (!match) return (OFFSET_HOURS_BY_ZONE_NAME.get(zone.toUpperCase()) ?? NaN) * millisecondsInHour
 
   const [, sign, hours, minutes = 0] = match
-  const offsetMs = (Number(hours) * 60 + Number(minutes)) * MINUTE_MS
+  const offsetMs = (Number(hours) * 60 + Number(minutes)) * millisecondsInMinute
   return sign === '-' ? -offsetMs : offsetMs
 }
 

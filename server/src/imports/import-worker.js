@@ -21,10 +21,10 @@ async function captureResult (source, importPromise) {
   }
 }
 
-async function importSources ({ database, config, idleTimeoutMs }) {
+async function importSources ({ database, config }) {
   const playlistResult = await captureResult(
     'playlist',
-    importPlaylist({ database, location: config.playlistUrl, idleTimeoutMs })
+    importPlaylist({ database, location: config.playlistUrl })
   )
 
   // After a playlist failure, the stored channels still get the new guide if its URL is known.
@@ -35,13 +35,12 @@ async function importSources ({ database, config, idleTimeoutMs }) {
     database,
     location: guideUrl,
     timeZone: config.guideTimeZone,
-    language: config.guideLanguage,
-    idleTimeoutMs
+    language: config.guideLanguage
   }))
   return [playlistResult, guideResult]
 }
 
-const { config, idleTimeoutMs } = workerData
+const { config } = workerData
 // The COPY lasts as long as the download, so queries have no timeout. The main thread limits the
 // duration of the whole import, logs its failures and terminates this thread.
 const database = createDatabase({
@@ -49,4 +48,4 @@ const database = createDatabase({
   logger: createLogger({ level: 'silent' }),
   queryTimeoutMs: 0
 })
-parentPort.postMessage(await importSources({ database, config, idleTimeoutMs }))
+parentPort.postMessage(await importSources({ database, config }))

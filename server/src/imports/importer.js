@@ -8,8 +8,8 @@ const FIRST_RETRY_DELAY_MS = 5 * 60_000
 export function createImporter ({ database, config, logger, planStore, timeouts }) {
   const { importIntervalMs = IMPORT_INTERVAL_MS } = timeouts
   const { importRetryDelayMs = FIRST_RETRY_DELAY_MS } = timeouts
-  const stopController = new AbortController()
-  const { signal } = stopController
+  const shutdownController = new AbortController()
+  const { signal } = shutdownController
   let runningImport = null
   let nextImportTimer = null
 
@@ -59,7 +59,7 @@ export function createImporter ({ database, config, logger, planStore, timeouts 
   }
 
   async function stop () {
-    stopController.abort()
+    shutdownController.abort()
     clearTimeout(nextImportTimer)
     await runningImport
   }

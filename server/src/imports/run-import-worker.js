@@ -20,10 +20,10 @@ const RESOURCE_LIMITS = { maxOldGenerationSizeMb: 512, maxYoungGenerationSizeMb:
  * @returns {Promise<ImportResult[]>}
  */
 export async function runImportWorker ({ config, timeouts, signal }) {
-  const { importTimeoutMs = IMPORT_TIMEOUT_MS, downloadIdleTimeoutMs } = timeouts
+  const { importTimeoutMs = IMPORT_TIMEOUT_MS } = timeouts
   const timeoutSignal = AbortSignal.timeout(importTimeoutMs)
   const worker = new Worker(new URL('./import-worker.js', import.meta.url), {
-    workerData: { config, idleTimeoutMs: downloadIdleTimeoutMs },
+    workerData: { config },
     resourceLimits: RESOURCE_LIMITS
   })
   // `once` stops listening at the result, and a later 'error' event would end the process.
