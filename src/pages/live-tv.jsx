@@ -4,6 +4,7 @@ import { useSelector } from 'react-redux'
 import { QueryResult } from '#app/components/common/query-result.jsx'
 import { RefreshControl } from '#app/components/common/refresh-control.jsx'
 import { SkeletonRows } from '#app/components/common/skeleton-rows.jsx'
+import { TouchGuard } from '#app/components/common/touch-guard.jsx'
 import { ChannelGroupPicker } from '#app/components/guide/channel-group-picker.jsx'
 import { NoChannels } from '#app/components/guide/no-channels.jsx'
 import { RefreshErrorBanner } from '#app/components/layout/refresh-error-banner.jsx'
@@ -66,6 +67,7 @@ export function LiveTvPage () {
             style={isLandscape ? styles.sidePanel : styles.bottomPanel}
           />
         )}
+        <TouchGuard contentKey={Boolean(session)} />
       </View>
     </TabPage>
   )

@@ -1,6 +1,6 @@
 import { paths } from '#app/navigation/paths.js'
 import { waitForText } from '#test/fixtures/locators.js'
-import { test } from '#test/fixtures/test.js'
+import { expect, test } from '#test/fixtures/test.js'
 import { pressFirstButton, rotateViewport } from './page-actions.js'
 
 const enterSearchText = (page, text) => page.getByRole('textbox').fill(text)
@@ -82,6 +82,20 @@ test('detail in landscape', async ({ page, app, saveScreenshot }) => {
 
 test.describe('without schedules', () => {
   test.use({ hasDemoData: false })
+
+  test('saving a schedule moves no button', async ({ page, app, server, saveScreenshot }) => {
+    await app.open({ path: paths.search })
+    await openResult(page, { searchText: 'Deep Forest', name: /^Deep Forest/ })
+    const seriesButton = page.getByRole('button', { name: 'Record series' })
+    const idleBounds = await seriesButton.boundingBox()
+
+    server.faults.noAnswer = true
+    await seriesButton.click()
+
+    await expect(seriesButton).toHaveAttribute('aria-busy', 'true')
+    expect(await seriesButton.boundingBox()).toEqual(idleBounds)
+    await saveScreenshot('program-saving')
+  })
 
   test('removed program', async ({ page, app, saveScreenshot }) => {
     await app.open({ path: paths.program('unknown') })

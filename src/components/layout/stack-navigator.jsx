@@ -1,6 +1,7 @@
 import { useLayoutEffect } from 'react'
 import { Keyboard } from 'react-native'
 
+import { TouchGuard } from '#app/components/common/touch-guard.jsx'
 import { useMountedPages } from '#app/hooks/use-mounted-pages.js'
 import { useServerSync } from '#app/hooks/use-server-sync.js'
 import { PageLayer } from './page-layer.jsx'
@@ -30,6 +31,7 @@ export function StackNavigator ({ routes }) {
           <RoutePage routes={routes} location={location} />
         </PageLayer>
       ))}
+      <TouchGuard contentKey={stack.length} />
     </>
   )
 }
