@@ -19,7 +19,7 @@ export function SearchPage () {
   const { state } = useLocation()
   const inputRef = useRef(null)
   const [inputText, setInputText] = useState(state?.searchText.slice(0, MAX_TEXT_LENGTH) ?? '')
-  const searchText = useDebouncedValue(inputText.trim(), DEBOUNCE_DELAY_MS)
+  const searchText = useDebouncedValue(inputText.trim().replace(/\s+/g, ' '), DEBOUNCE_DELAY_MS)
   // The server counts code points, and one emoji is two code units.
   const canSearch = [...searchText].length >= MIN_TEXT_LENGTH
 
