@@ -112,7 +112,7 @@ test.describe('when Record once needs the only tuner', () => {
     await pressButton(page, 'Record once')
   })
 
-  test('giving up the other program records this one', async ({ page }) => {
+  test('cancelling the other program records this one', async ({ page }) => {
     await cancelAiring(page, 'Regatta')
 
     await expect(getText(page, 'Will be recorded')).toBeVisible()

@@ -69,7 +69,7 @@ test('a row opens its schedule after a swipe was cancelled', async ({ page, app,
   await expect(page.getByRole('textbox', { name: 'Name' })).toHaveValue('Chess Open')
 })
 
-test('a save without a tuner can give up the other program', async ({ page, app, server }) => {
+test('a save without a tuner can cancel the other program', async ({ page, app, server }) => {
   await addSimultaneousPrograms(server, ['Chess Open', 'Opera Gala'])
   await addSeries(server, 'Chess Open')
   await app.open({ path: paths.schedules })
@@ -119,7 +119,7 @@ test.describe('a conflict in Upcoming', () => {
     await expect(page.getByText('Overlaps Chess Open.')).toBeVisible()
   })
 
-  test('is resolved by giving up that program', async ({ page }) => {
+  test('is resolved by cancelling that program', async ({ page }) => {
     await pressButton(page, 'Resolve')
     await page.getByRole('radio', { name: 'Chess Open' }).click()
     await pressButton(page, 'Do not record')

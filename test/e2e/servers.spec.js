@@ -67,7 +67,7 @@ test('a server can be renamed while it is unreachable', async ({ page, server })
   await fillConnection(page, { name: 'Basement' })
   await pressButton(page, 'Save')
 
-  await expect(getButton(page, 'Basement')).toContainText('Active')
+  await expect(getRow(page, 'Basement')).toContainText('Active')
 })
 
 test('the streaming option survives a restart', async ({ app, page }) => {

@@ -20,7 +20,7 @@ async function openConflictDialog (cancelProgram) {
   return app
 }
 
-test('giving up one airing leads to the next conflict', async () => {
+test('cancelling one airing leads to the next conflict', async () => {
   const { client } = await openConflictDialog(() => null)
   client.listUpcomingRecordings.mockResolvedValue([cup, { ...film, status: 'cancelled' }, quiz])
 
