@@ -16,6 +16,9 @@ const sharedConfig = {
 
 export default {
   testTimeout: TEST_TIMEOUT_MS,
+  // A worker's heap grows with each test file, and Jest reports a leak when a worker takes more
+  // than 500 ms to free it at exit.
+  workerIdleMemoryLimit: '400MB',
   projects: [
     {
       ...sharedConfig,
