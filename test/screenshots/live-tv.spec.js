@@ -45,6 +45,7 @@ test('tuning', async ({ page, app, server, tuner, saveScreenshot }) => {
   await saveScreenshot('live-tv-no-signal')
 
   await pressButton(page, 'Close')
+  await page.getByText('Meridian').hover()
   await page.mouse.wheel(0, 5000)
   await page.getByText('Town Hall').waitFor()
   await saveScreenshot('live-tv-list-end')
