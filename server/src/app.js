@@ -19,6 +19,12 @@ import { createStatusRouter } from '#server/status/router.js'
 
 const MAX_BODY_SIZE = '100kb'
 
+// The fastest levels of gzip and Brotli, because a home network has bandwidth to spare.
+const COMPRESSION_OPTIONS = {
+  level: zlib.constants.Z_BEST_SPEED,
+  brotli: { params: { [zlib.constants.BROTLI_PARAM_QUALITY]: zlib.constants.BROTLI_MIN_QUALITY } }
+}
+
 /** @param {Awaited<ReturnType<import('./services.js').startServices>>} services */
 export function createApp (services) {
   const app = express()
@@ -26,7 +32,7 @@ export function createApp (services) {
   app.use(createRequestLogger(services.logger))
   app.use(helmet({ crossOriginResourcePolicy: { policy: 'cross-origin' } }))
   app.use(createAuthentication(services.config))
-  app.use(compression({ level: zlib.constants.Z_BEST_SPEED }))
+  app.use(compression(COMPRESSION_OPTIONS))
   app.use(express.json({ limit: MAX_BODY_SIZE }))
   app.use(createRequestValidator())
 
